@@ -1,0 +1,14 @@
+const { createRequire } = require("node:module");
+
+// eslint-plugin-import's default resolver ignores "imports" and "exports" in package.json.
+exports.interfaceVersion = 2;
+exports.resolve = (specifier, importerPath) => {
+  try {
+    return {
+      found: true,
+      path: createRequire(importerPath).resolve(specifier),
+    };
+  } catch {
+    return { found: false };
+  }
+};

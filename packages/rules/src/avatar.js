@@ -1,0 +1,5 @@
+import * as yup from "yup";
+
+export const DEFAULT_AVATAR = {};
+
+export const avatarSchema = yup.object({});
