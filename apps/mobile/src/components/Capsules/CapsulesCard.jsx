@@ -1,0 +1,3 @@
+export function CapsulesCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeviceSettingsSection() {
+  return null;
+}

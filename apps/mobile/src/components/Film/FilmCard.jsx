@@ -1,0 +1,3 @@
+export function FilmCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NudgeButton() {
+  return null;
+}

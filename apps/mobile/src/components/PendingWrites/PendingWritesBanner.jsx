@@ -1,0 +1,3 @@
+export function PendingWritesBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QuestionSettingsSection() {
+  return null;
+}

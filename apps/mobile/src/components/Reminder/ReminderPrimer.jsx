@@ -1,0 +1,3 @@
+export function ReminderPrimer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StickerCelebration() {
+  return null;
+}
