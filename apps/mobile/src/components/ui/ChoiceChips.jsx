@@ -1,0 +1,77 @@
+import Check from "lucide-react-native/icons/check";
+import { View } from "react-native";
+import { Field } from "#components/ui/Field";
+import { Icon } from "#components/ui/Icon";
+import { Text } from "#components/ui/Text";
+import { Touchable } from "#components/ui/Touchable";
+import { useTw } from "#hooks/useTw";
+import { playSelectionHaptic } from "#utils/haptics";
+
+function Choice({ label, icon, checked, ...props }) {
+  const color = checked ? "on-brand" : "accent";
+  return (
+    <Touchable
+      aria-checked={checked}
+      className={[
+        "min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-4 py-1",
+        checked ? "bg-brand" : "bg-soft",
+      ]}
+      {...props}
+    >
+      {icon && <Icon icon={icon} color={color} size={16} />}
+      <Text className={["shrink font-bold text-caption", `text-${color}`]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function toggleValue(values, value) {
+  return values.includes(value)
+    ? values.filter((other) => other !== value)
+    : [...values, value];
+}
+
+/** Radio chips; with `multiple`, checkbox chips whose `value` is an array. */
+export function ChoiceChips({
+  options,
+  value,
+  onChange,
+  multiple,
+  disabled,
+  ...fieldProps
+}) {
+  const tw = useTw();
+
+  function selectOption(option) {
+    playSelectionHaptic();
+    onChange(multiple ? toggleValue(value, option.value) : option.value);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <View
+        role={multiple ? "group" : "radiogroup"}
+        aria-label={fieldProps.label}
+        style={tw("flex-row flex-wrap gap-2")}
+      >
+        {options.map((option) => {
+          const checked = multiple
+            ? value.includes(option.value)
+            : value === option.value;
+          return (
+            <Choice
+              key={String(option.value)}
+              role={multiple ? "checkbox" : "radio"}
+              label={option.label}
+              icon={multiple && checked ? Check : option.icon}
+              checked={checked}
+              disabled={disabled}
+              onPress={() => selectOption(option)}
+            />
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, useId } from "react";
+import { Button } from "#components/ui/Button";
+import { Dialog } from "#components/ui/Dialog";
+import { Text } from "#components/ui/Text";
+import {
+  registerConfirmHost,
+  resolveConfirmation,
+  useConfirmStore,
+} from "#utils/confirm";
+
+/**
+ * Renders the pending `confirmAction` request. iOS presents a modal only from the
+ * topmost one, so every sheet mounts a host and the last one mounted renders.
+ */
+export function ConfirmHost() {
+  const hostId = useId();
+  const request = useConfirmStore((state) =>
+    state.hostIds.at(-1) === hostId ? state.request : null,
+  );
+  useEffect(() => registerConfirmHost(hostId), [hostId]);
+
+  if (!request) return null;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = "Cancel",
+    destructive,
+  } = request;
+  return (
+    <Dialog
+      visible
+      hideCloseButton
+      title={title}
+      onClose={() => resolveConfirmation(false)}
+    >
+      {message && <Text className="mb-1 text-muted">{message}</Text>}
+      <Button
+        label={confirmLabel}
+        variant={destructive ? "danger" : "primary"}
+        onPress={() => resolveConfirmation(true)}
+      />
+      <Button
+        label={cancelLabel}
+        variant="ghost"
+        className="-mt-1"
+        onPress={() => resolveConfirmation(false)}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,65 @@
+import { useMemo } from "react";
+import { FlatList } from "react-native";
+import { Button } from "#components/ui/Button";
+import { QueryFallback } from "#components/ui/QueryFallback";
+import { Spinner } from "#components/ui/Spinner";
+import { useScrollProps } from "#hooks/useScrollProps";
+import { useTw } from "#hooks/useTw";
+
+function NextPageStatus({ query }) {
+  if (query.isFetchingNextPage) return <Spinner />;
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Button
+      label="Couldn’t load more. Retry"
+      variant="soft"
+      small
+      onPress={() => query.fetchNextPage()}
+    />
+  );
+}
+
+/** Lists `page[itemsKey]` of an infinite `query`, or `items` derived from it. */
+export function PagedList({
+  query,
+  itemsKey,
+  items,
+  header,
+  empty,
+  skeleton,
+  className,
+  ...listProps
+}) {
+  const tw = useTw();
+  const scrollProps = useScrollProps(className);
+  const pages = query.data?.pages;
+  const data = useMemo(
+    () => items ?? pages?.flatMap((page) => page[itemsKey]),
+    [items, itemsKey, pages],
+  );
+
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Fetching a page would cancel a running refetch and leave earlier pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlatList
+      data={data}
+      keyExtractor={(item) => item.id}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      windowSize={7}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={tw("gap-3")}
+      ListEmptyComponent={
+        pages ? empty : <QueryFallback query={query} skeleton={skeleton} />
+      }
+      ListFooterComponent={<NextPageStatus query={query} />}
+      {...scrollProps}
+      {...listProps}
+    />
+  );
+}

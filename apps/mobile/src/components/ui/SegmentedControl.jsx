@@ -1,0 +1,79 @@
+import { useRef } from "react";
+import { ScrollView, View } from "react-native";
+import { Text } from "#components/ui/Text";
+import { Touchable } from "#components/ui/Touchable";
+import { useTw } from "#hooks/useTw";
+import { playSelectionHaptic } from "#utils/haptics";
+
+// Leaves the previous segment partly visible after scrolling to the selected one.
+const SCROLL_MARGIN = 96;
+
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}) {
+  const tw = useTw();
+  const scrollView = useRef(null);
+  const offsets = useRef(new Map());
+
+  function selectOption(option) {
+    const x = Math.max(
+      0,
+      (offsets.current.get(option.value) ?? 0) - SCROLL_MARGIN,
+    );
+    scrollView.current.scrollTo({ x });
+    playSelectionHaptic();
+    onChange(option.value);
+  }
+
+  return (
+    <View
+      style={tw(
+        "overflow-hidden rounded-button border border-line bg-card",
+        className,
+      )}
+    >
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        role="tablist"
+        aria-label={label}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={tw("grow p-0.5")}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectOption(option)}
+              onLayout={({ nativeEvent }) =>
+                offsets.current.set(option.value, nativeEvent.layout.x)
+              }
+              className={[
+                "grow items-center justify-center rounded-field px-2",
+                isSelected && "bg-brand",
+              ]}
+            >
+              <Text
+                numberOfLines={1}
+                className={[
+                  "max-w-40 font-bold text-caption",
+                  isSelected ? "text-on-brand" : "text-muted",
+                ]}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

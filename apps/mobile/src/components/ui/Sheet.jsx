@@ -1,0 +1,69 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useRef } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ConfirmHost } from "#components/ui/ConfirmHost";
+import { Overlay } from "#components/ui/Overlay";
+import { OverlayHeader } from "#components/ui/OverlayHeader";
+import { useTw } from "#hooks/useTw";
+
+// Keeps toasts visible above a full-height sheet.
+const TOP_MARGIN = 64;
+const BOTTOM_PADDING = 16;
+
+function SheetBackground({ style }) {
+  const tw = useTw();
+  return <View style={[style, tw("rounded-t-[28px] bg-surface")]} />;
+}
+
+function SheetHandle() {
+  const tw = useTw();
+  return (
+    <View style={tw("items-center pb-1 pt-2.5")}>
+      <View style={tw("h-1 w-10 rounded-full bg-outline/60")} />
+    </View>
+  );
+}
+
+export function Sheet({ visible, onClose, title, footer, children }) {
+  const tw = useTw();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+
+  // `onClose` may decline, for example to keep unsaved text; the sheet then returns.
+  async function handleSwipeClose() {
+    await onClose();
+    sheet.current?.expand();
+  }
+
+  if (!visible) return null;
+  return (
+    <Overlay label={title} onClose={() => onClose()}>
+      <BottomSheet
+        ref={sheet}
+        enablePanDownToClose
+        onClose={handleSwipeClose}
+        topInset={insets.top + TOP_MARGIN}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              tw("gap-3 px-4"),
+              { paddingBottom: insets.bottom + BOTTOM_PADDING },
+            ]}
+          >
+            <OverlayHeader title={title} onClose={onClose} />
+            {children}
+            {footer}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <ConfirmHost />
+    </Overlay>
+  );
+}

@@ -1,0 +1,25 @@
+import { toast } from "sonner-native";
+
+const LONG_DURATION_MS = 7000;
+
+export function showToast(message) {
+  toast.success(message);
+}
+
+/** `error` is an Error or a message. */
+export function showErrorToast(error) {
+  toast.error(error.message ?? error, { duration: LONG_DURATION_MS });
+}
+
+export function showUndoToast(message, onUndo) {
+  const toastId = toast.success(message, {
+    duration: LONG_DURATION_MS,
+    action: {
+      label: "Undo",
+      onClick() {
+        toast.dismiss(toastId);
+        onUndo();
+      },
+    },
+  });
+}
