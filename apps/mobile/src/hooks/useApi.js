@@ -1,0 +1,5 @@
+import { useDataLayer } from "#hooks/useDataLayer";
+
+export function useApi() {
+  return useDataLayer().api;
+}

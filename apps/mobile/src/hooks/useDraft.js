@@ -1,0 +1,14 @@
+import { useDataLayer } from "#hooks/useDataLayer";
+import { useDurableValue } from "#hooks/useDurableValue";
+import { useMe } from "#hooks/useMe";
+
+/** Scopes `key` to the couple, so that a new partner's forms start empty. */
+export function useDraftKey(key) {
+  return `${useMe().coupleId}:${key}`;
+}
+
+/** State that survives a restart and a sign-out. Returns `[draft, setDraft, clearDraft]`. */
+export function useDraft(key, initialValue) {
+  const { drafts } = useDataLayer();
+  return useDurableValue(drafts, useDraftKey(key), initialValue);
+}

@@ -1,0 +1,46 @@
+import { useCallback, useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useDataLayer } from "#hooks/useDataLayer";
+import { useDraftKey } from "#hooks/useDraft";
+
+/** `useForm(options)` that starts from the draft under `key`, saves each change and adds `clearDraft`. */
+export function useDraftForm(key, options) {
+  const { drafts } = useDataLayer();
+  const draftKey = useDraftKey(key);
+  const [initialDraft] = useState(() => drafts.store.getState()[draftKey]);
+  const form = useForm({
+    ...options,
+    defaultValues: { ...options.defaultValues, ...initialDraft },
+  });
+  const [savedValues] = useState(options.defaultValues);
+  const { reset, watch } = form;
+
+  // Restored fields count as dirty, because they differ from the saved values.
+  useEffect(() => {
+    if (!initialDraft) return;
+    reset(savedValues);
+    reset({ ...savedValues, ...initialDraft }, { keepDefaultValues: true });
+  }, [initialDraft, reset, savedValues]);
+
+  useEffect(() => {
+    const subscription = watch((values, { name }) => {
+      // A reset names no field.
+      if (!name) return;
+      // Only edited fields are saved, so that a draft never restores outdated values of the others.
+      const [field] = name.split(".");
+      const draft = drafts.store.getState()[draftKey];
+      drafts.setValue(draftKey, {
+        ...draft,
+        [field]: structuredClone(values[field]),
+      });
+    });
+    return subscription.unsubscribe;
+  }, [draftKey, drafts, watch]);
+
+  const clearDraft = useCallback(
+    () => drafts.removeValue(draftKey),
+    [draftKey, drafts],
+  );
+
+  return Object.assign(form, { clearDraft });
+}

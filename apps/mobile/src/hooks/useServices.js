@@ -1,0 +1,6 @@
+import { useContext } from "react";
+import { ServicesContext } from "#utils/services";
+
+export function useServices() {
+  return useContext(ServicesContext);
+}

@@ -1,0 +1,178 @@
+import { onlineManager } from "@tanstack/react-query";
+import { createId } from "#utils/createId";
+import { getCoupleId } from "#utils/coupleCache";
+import { createEntryStore } from "#utils/outbox/entryStore";
+import { selectEntriesToDiscard } from "#utils/outbox/policy";
+import { createSender } from "#utils/outbox/sender";
+import { hasRefetchedResources, refetchResources } from "#utils/queryClient";
+import { raceTimeout } from "#utils/raceTimeout";
+import { createStorageNamespace } from "#utils/storageNamespace";
+
+const SUBMIT_TIMEOUT_MS = 3000;
+const QUEUED_OUTCOME = { status: "queued" };
+const INITIAL_ENTRY_STATE = {
+  status: "queued",
+  retryCount: 0,
+  progress: 0,
+  mediaKey: null,
+  error: null,
+};
+
+/**
+ * @typedef {object} Write
+ * @property {string} kind Selects the write in `usePendingWrites`.
+ * @property {string} label Names the write to the user.
+ * @property {string} [text] The user's words, offered back if the write is refused.
+ * @property {"POST" | "PUT" | "PATCH" | "DELETE"} method
+ * @property {string} url
+ * @property {object} [body]
+ * @property {string[]} resources The query-key roots to refetch; the first is the overlaid one.
+ * @property {string} recordKey Writes that share it are sent in order.
+ * @property {boolean} [isCreate] The record's later writes depend on this one.
+ * @property {string} [waitsFor] Another record key, whose earlier writes are sent first.
+ * @property {object} [file] Uploaded first; its media key becomes `body[fileField]`.
+ * @property {string} [fileField="mediaKey"]
+ * @property {object} [meta] For the overlay; never sent.
+ */
+
+/**
+ * One user's durable queue of writes. An entry is "queued", "sending", then "failed" or "sent".
+ * A sent entry stays until the query cache reflects it, so that a stale response cannot undo it.
+ */
+export function createOutbox({ services, userId, queryClient, transport }) {
+  const { reportError } = services.crashReports;
+  const entries = createEntryStore(
+    createStorageNamespace(services.storage, `outbox:${userId}:`),
+  );
+  const submitResolvers = new Map();
+  const sender = createSender({
+    entries,
+    transport,
+    onSuccess: handleSuccess,
+    onFailure: handleFailure,
+    onDrop: dropEntry,
+    onRequeue: ({ id }) => resolveSubmit(id, QUEUED_OUTCOME),
+  });
+  let lastTimestamp = 0;
+
+  function resolveSubmit(id, outcome) {
+    submitResolvers.get(id)?.(outcome);
+  }
+
+  function handleSuccess({ id, resources }, data) {
+    refetchResources(queryClient, resources);
+    entries.update(id, { status: "sent" });
+    entries.save(id).catch(reportError);
+    resolveSubmit(id, { status: "sent", data });
+    removeRefetchedEntries();
+  }
+
+  function handleFailure(entry, error) {
+    if (submitResolvers.has(entry.id)) return dropEntry(entry, error);
+    const { code, message, field } = error;
+    entries.update(entry.id, {
+      status: "failed",
+      error: { code, message, field },
+    });
+    entries.save(entry.id).catch(reportError);
+  }
+
+  function dropEntry({ id }, error) {
+    entries.remove(id).catch(reportError);
+    resolveSubmit(id, { status: "refused", error });
+  }
+
+  async function removeEntryAndFile({ id, file }) {
+    sender.cancelEntry(id);
+    await entries.remove(id);
+    if (file) await services.files.remove(file);
+  }
+
+  function removeRefetchedEntries() {
+    entries
+      .getAll()
+      .filter(({ status }) => status === "sent")
+      .filter(({ resources }) => hasRefetchedResources(queryClient, resources))
+      .forEach((entry) => removeEntryAndFile(entry).catch(reportError));
+  }
+
+  async function addEntry(id, write) {
+    // The server orders edits by writtenAt, so it increases even if the clock does not.
+    const now = services.clock.getNow().getTime();
+    lastTimestamp = Math.max(now, lastTimestamp + 1);
+    const entry = {
+      ...write,
+      ...INITIAL_ENTRY_STATE,
+      id,
+      userId,
+      coupleId: getCoupleId(queryClient),
+      writtenAt: new Date(lastTimestamp).toISOString(),
+    };
+    entries.add(entry);
+    await entries.save(id).catch((error) => handleFailure(entry, error));
+    sender.sendReadyEntries();
+  }
+
+  /** Resolves to "sent" or "queued". A refusal rejects instead of becoming a failed entry. */
+  async function submit(write) {
+    const id = createId();
+    const pendingOutcome = new Promise((resolve) => {
+      submitResolvers.set(id, resolve);
+    });
+    await addEntry(id, write);
+    if (!onlineManager.isOnline()) resolveSubmit(id, QUEUED_OUTCOME);
+    const outcome = await raceTimeout(
+      pendingOutcome,
+      SUBMIT_TIMEOUT_MS,
+      QUEUED_OUTCOME,
+    );
+    submitResolvers.delete(id);
+    if (outcome.error) throw outcome.error;
+    return outcome;
+  }
+
+  function retry(id) {
+    if (entries.find(id)?.status === "failed") {
+      entries.update(id, INITIAL_ENTRY_STATE);
+      entries.save(id).catch(reportError);
+    }
+    sender.flush();
+  }
+
+  async function discard(id) {
+    const entry = entries.find(id);
+    if (!entry) return;
+    const discardedEntries = selectEntriesToDiscard(entries.getAll(), entry);
+    await Promise.all(discardedEntries.map(removeEntryAndFile));
+    sender.sendReadyEntries();
+  }
+
+  async function restore() {
+    await entries.restore();
+    const lastEntry = entries.getAll().at(-1);
+    if (lastEntry) lastTimestamp = Date.parse(lastEntry.writtenAt);
+  }
+
+  function start() {
+    const stopSender = sender.start();
+    const unsubscribe = queryClient
+      .getQueryCache()
+      .subscribe(removeRefetchedEntries);
+    return () => {
+      stopSender();
+      unsubscribe();
+    };
+  }
+
+  return {
+    store: entries.store,
+    restore,
+    start,
+    enqueue: (write) => addEntry(createId(), write),
+    submit,
+    retry,
+    discard,
+    flush: sender.flush,
+    clear: () => Promise.all(entries.getAll().map(removeEntryAndFile)),
+  };
+}

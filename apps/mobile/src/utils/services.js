@@ -1,0 +1,77 @@
+import { createContext } from "react";
+
+/**
+ * Everything that differs between a phone, a browser and a test. The entry point passes it to <App>.
+ *
+ * @typedef {object} Services
+ * @property {{serverUrl: string, mapboxToken?: string, deviceName: string, appVersion: string}} config
+ * @property {{getNow(): Date, getTimeZone(): string}} clock
+ * @property {KeyValueStorage} secureStorage Holds the session.
+ * @property {KeyValueStorage & {getAllKeys(): Promise<string[]>}} storage Holds the cache, drafts and outbox.
+ * @property {{subscribe(listener: (isOnline: boolean) => void): () => void}} network
+ * @property {(url: string) => WebSocket} createSocket
+ * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
+ * @property {SharingService} sharing
+ * @property {FileService} files
+ * @property {PushService} push
+ * @property {SubscriptionService} [subscription] Without it, nothing offers a purchase.
+ * @property {WidgetService} widget
+ * @property {AppLockService} appLock
+ * @property {{reportError(error: Error): void}} crashReports
+ */
+
+/**
+ * @typedef {object} KeyValueStorage
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} removeItem
+ */
+
+/**
+ * @typedef {object} SharingService
+ * @property {(text: string) => Promise<void>} shareText
+ * @property {(uri: string, mimeType: string) => Promise<void>} shareFile
+ * @property {(file: {name: string, text: string, mimeType: string}) => Promise<void>} shareTextFile
+ */
+
+/**
+ * The part that the outbox uses. `file` is a JSON descriptor of a durable local file.
+ *
+ * @typedef {object} FileService
+ * @property {(file: object, request: {url, headers, onProgress, signal}) => Promise<{status: number, body: string}>} upload
+ *   Resolves for every HTTP status and rejects when no response arrives.
+ * @property {(file: object) => Promise<void>} remove
+ */
+
+/**
+ * @typedef {object} PushService
+ * @property {() => Promise<{granted: boolean, token: string | null}>} register Asks for permission.
+ * @property {(time: string | null) => Promise<boolean>} schedule Sets the daily reminder to "HH:mm", or
+ *   cancels it with null. Never prompts; resolves to whether notifications are permitted.
+ * @property {(listener: (notification: {type: "reminder" | "nudge"}) => void) => () => void} onReceive
+ */
+
+/**
+ * Each method resolves to the status of this user's own purchase. The server holds the couple's.
+ *
+ * @typedef {{premiumUntil: string | null}} PurchaseStatus
+ * @typedef {object} SubscriptionService
+ * @property {() => Promise<PurchaseStatus>} getStatus
+ * @property {() => Promise<PurchaseStatus>} purchase Rejects with a message for the user.
+ * @property {() => Promise<PurchaseStatus>} restore
+ */
+
+/**
+ * @typedef {object} WidgetService
+ * @property {(content: {svg: string}) => Promise<void>} update
+ * @property {() => Promise<void>} clear
+ * @property {(listener: () => void) => () => void} onTap Reports taps that the widget cannot send itself.
+ */
+
+/**
+ * @typedef {object} AppLockService
+ * @property {() => Promise<boolean>} isAvailable Whether the phone has a passcode or biometrics.
+ * @property {() => Promise<boolean>} authenticate
+ */
+
+export const ServicesContext = createContext(null);
