@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { FlatList } from "react-native";
 import { Button } from "#components/ui/Button";
 import { QueryFallback } from "#components/ui/QueryFallback";
@@ -19,10 +18,9 @@ function NextPageStatus({ query }) {
   );
 }
 
-/** Lists `page[itemsKey]` of an infinite `query`, or `items` derived from it. */
+/** Lists the data of a `query` from usePagedQuery, or `items` derived from it. */
 export function PagedList({
   query,
-  itemsKey,
   items,
   header,
   empty,
@@ -32,11 +30,6 @@ export function PagedList({
 }) {
   const tw = useTw();
   const scrollProps = useScrollProps(className);
-  const pages = query.data?.pages;
-  const data = useMemo(
-    () => items ?? pages?.flatMap((page) => page[itemsKey]),
-    [items, itemsKey, pages],
-  );
 
   async function loadNextPage() {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -47,7 +40,7 @@ export function PagedList({
 
   return (
     <FlatList
-      data={data}
+      data={items ?? query.data}
       keyExtractor={(item) => item.id}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
@@ -55,7 +48,7 @@ export function PagedList({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={tw("gap-3")}
       ListEmptyComponent={
-        pages ? empty : <QueryFallback query={query} skeleton={skeleton} />
+        query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />
       }
       ListFooterComponent={<NextPageStatus query={query} />}
       {...scrollProps}
