@@ -7,6 +7,12 @@ export function getCoupleId(queryClient) {
   return queryClient.getQueryData(ME_QUERY_KEY)?.coupleId ?? null;
 }
 
+export function removeCoupleQueries(queryClient) {
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey[0] !== "me",
+  });
+}
+
 export function clearImageCaches() {
   return Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
@@ -29,9 +35,7 @@ export function clearCacheOnUnpairing(queryClient) {
     const previousCoupleId = coupleId;
     coupleId = getCoupleId(queryClient);
     if (previousCoupleId && previousCoupleId !== coupleId) {
-      queryClient.removeQueries({
-        predicate: ({ queryKey }) => queryKey[0] !== "me",
-      });
+      removeCoupleQueries(queryClient);
       clearImageCaches();
     }
   });

@@ -1,0 +1,47 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import LaunchScreen from "#app/LaunchScreen";
+import OnboardingScreen from "#app/onboarding/OnboardingScreen";
+import PairingScreen from "#app/pairing/PairingScreen";
+import { TabNavigator } from "#app/TabNavigator";
+import { DeviceSync } from "#components/App/DeviceSync";
+import { StickerCelebration } from "#components/Stickers/StickerCelebration";
+import { useMeQuery } from "#hooks/useMe";
+import { useNavigationTheme } from "#hooks/useNavigationTheme";
+import { pairedScreens, unpairedScreens } from "./screens";
+
+const Stack = createNativeStackNavigator();
+
+function listScreens(me) {
+  if (!me?.name || !me.birthDate) {
+    return [{ name: "Onboarding", component: OnboardingScreen }];
+  }
+  if (!me.couple) {
+    return [{ name: "Pairing", component: PairingScreen }, ...unpairedScreens];
+  }
+  return [{ name: "Tabs", component: TabNavigator }, ...pairedScreens];
+}
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  const meQuery = useMeQuery();
+  const me = meQuery.data;
+
+  if (meQuery.isEnabled && !me) return <LaunchScreen meQuery={meQuery} />;
+  return (
+    // The key resets the history, since some screens exist both paired and unpaired.
+    <NavigationContainer
+      key={me?.coupleId ?? "unpaired"}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {listScreens(me).map((screen) => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+      <DeviceSync />
+      {me?.couple && <StickerCelebration />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,50 @@
+import { appLock } from "./appLock.js";
+import { calendarServices } from "./calendarServices.js";
+import { createClock } from "./clock.js";
+import { mediaServices } from "./mediaServices.js";
+import { network } from "./network.js";
+import { createPush } from "./push.js";
+import { sharing } from "./sharing.js";
+import { createStorage } from "./storage.js";
+import { createSubscription } from "./subscription.js";
+import { signInOnce } from "./testLogin.js";
+import { tripServices } from "./tripServices.js";
+import { widget } from "./widget.js";
+
+/**
+ * Creates the browser's stand-ins from the page's query parameters:
+ * `phone` names the storage, `server` is the API's URL, and `login` is an address to sign in as.
+ */
+export async function createServices(searchParams) {
+  const phoneName = searchParams.get("phone") ?? "default";
+  const serverUrl = searchParams.get("server") ?? "http://localhost:3000";
+  const email = searchParams.get("login");
+  const secureStorage = createStorage(`${phoneName}/secure/`);
+  const devStorage = createStorage(`${phoneName}/dev/`);
+  if (email) await signInOnce({ serverUrl, email, secureStorage, devStorage });
+
+  return {
+    config: {
+      serverUrl,
+      mapboxToken:
+        searchParams.get("mapboxToken") ?? process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+      deviceName: "Browser",
+      appVersion: "dev",
+    },
+    clock: await createClock({ serverUrl, devStorage }),
+    secureStorage,
+    storage: createStorage(`${phoneName}/storage/`),
+    network,
+    createSocket: (url) => new WebSocket(url),
+    openSettings: async () => console.info("[settings] opened"),
+    sharing,
+    push: createPush(phoneName),
+    subscription: createSubscription({ serverUrl, secureStorage, devStorage }),
+    widget,
+    appLock,
+    crashReports: { reportError: (error) => console.error(error) },
+    ...mediaServices,
+    ...tripServices,
+    ...calendarServices,
+  };
+}
