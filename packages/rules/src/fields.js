@@ -13,17 +13,16 @@ export function normalizeText(text) {
     .trim();
 }
 
-// yup coerces by default (5 to "5", "true" to true); returning the input disables that.
-function keepInput(_value, input) {
-  return input;
-}
+// By default yup turns 5 into "5" and "true" into true.
+const WITHOUT_COERCION = { coerce: false };
 
 /** A string that passes through `normalize` and is never coerced from another type. */
 export function createStringField(normalize = normalizeText) {
   return yup
     .string()
-    .transform((_value, input) =>
-      typeof input === "string" ? normalize(input) : input,
+    .clone(WITHOUT_COERCION)
+    .transform((value) =>
+      typeof value === "string" ? normalize(value) : value,
     );
 }
 
@@ -78,11 +77,11 @@ export function createChoiceField(choices) {
 }
 
 export function createBooleanField() {
-  return yup.boolean().transform(keepInput);
+  return yup.boolean().clone(WITHOUT_COERCION);
 }
 
 export function createNumberField(min, max) {
-  return yup.number().transform(keepInput).min(min).max(max);
+  return yup.number().clone(WITHOUT_COERCION).min(min).max(max);
 }
 
 export function createIntegerField(min, max) {
