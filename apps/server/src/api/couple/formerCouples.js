@@ -1,0 +1,87 @@
+import { DAY_MS } from "@twomorrow/rules";
+import sql from "sql-template-tag";
+import { lockMembership } from "#api/couple/membership";
+import { createNotFoundError, createUnpairedError } from "#utils/errors";
+import { CLOSE_CODE_UNPAIRED, disconnectSockets } from "#utils/events";
+import { buildCouple, COUPLE_COLUMNS } from "#utils/viewer";
+
+const RETENTION_MS = 30 * DAY_MS;
+
+function getRetentionCutoff(now) {
+  return new Date(now - RETENTION_MS);
+}
+
+/** Ends both members' access and starts the retention period. Requires the membership lock. */
+export async function dissolveCouple(tx, coupleId, now) {
+  await tx.query(
+    sql`UPDATE couples SET unpaired_at = ${now} WHERE id = ${coupleId}`,
+  );
+  const members = await tx.query(
+    sql`UPDATE users SET couple_id = NULL WHERE couple_id = ${coupleId} RETURNING id`,
+  );
+  await disconnectSockets(tx, {
+    userIds: members.map((member) => member.id),
+    closeCode: CLOSE_CODE_UNPAIRED,
+  });
+}
+
+export async function unpairViewer(tx, viewer) {
+  const user = await lockMembership(tx, viewer.user.id);
+  if (user.coupleId !== viewer.couple.id) throw createUnpairedError();
+  await dissolveCouple(tx, user.coupleId, viewer.now);
+}
+
+/** Reactivates the retained couple of both `memberIds` and returns its id, if there is one. */
+export async function restoreFormerCouple(tx, memberIds, now) {
+  const couple = await tx.queryRow(sql`
+    UPDATE couples SET unpaired_at = NULL, rollover_at = DEFAULT
+    WHERE unpaired_at > ${getRetentionCutoff(now)} AND id IN (
+      SELECT couple_id FROM couple_members WHERE user_id = ANY(${memberIds})
+      GROUP BY couple_id HAVING count(*) = 2)
+    RETURNING id`);
+  return couple?.id;
+}
+
+function queryFormerCouples(db, viewer) {
+  return db.query(sql`
+    SELECT ${COUPLE_COLUMNS}, couples.unpaired_at, partner.name AS partner_name
+    FROM couple_members own
+    JOIN couples ON couples.id = own.couple_id
+    LEFT JOIN couple_members other ON other.couple_id = own.couple_id AND other.user_id <> own.user_id
+    LEFT JOIN users partner ON partner.id = other.user_id
+    WHERE own.user_id = ${viewer.user.id} AND couples.unpaired_at > ${getRetentionCutoff(viewer.now)}
+    ORDER BY couples.unpaired_at DESC`);
+}
+
+export async function listFormerCouples(db, viewer) {
+  const rows = await queryFormerCouples(db, viewer);
+  return rows.map((row) => ({
+    id: row.coupleId,
+    partnerName: row.partnerName,
+    deletesAt: new Date(row.unpairedAt.getTime() + RETENTION_MS),
+  }));
+}
+
+/** Returns `viewer` scoped to their former couple `coupleId`, without a partner. */
+export async function loadFormerCoupleViewer(
+  { db, keyring },
+  viewer,
+  coupleId,
+) {
+  const rows = await queryFormerCouples(db, viewer);
+  const row = rows.find((candidate) => candidate.coupleId === coupleId);
+  if (!row) throw createNotFoundError();
+  return {
+    ...viewer,
+    partner: null,
+    couple: buildCouple(row, viewer.now),
+    sealer: keyring.getCoupleSealer(row.wrappedKey),
+  };
+}
+
+/** Foreign keys cascade to every row of the couple. */
+export async function purgeFormerCouples({ db, clock }) {
+  await db.query(
+    sql`DELETE FROM couples WHERE unpaired_at <= ${getRetentionCutoff(clock.now())}`,
+  );
+}

@@ -1,0 +1,3 @@
+export async function removeDeletedMediaFiles() {}
+
+export async function sweepUnattachedMedia() {}

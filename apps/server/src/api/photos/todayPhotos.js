@@ -1,0 +1,9 @@
+import sql from "sql-template-tag";
+
+export function buildTodayPhotosQuery() {
+  return sql`NULL`;
+}
+
+export function presentTodayPhotos() {
+  return null;
+}

@@ -1,0 +1,83 @@
+import { isUuid } from "@twomorrow/rules";
+import { bodyLimit } from "hono/body-limit";
+import { ValidationError } from "yup";
+import { ApiError, createInputError, createNotFoundError } from "#utils/errors";
+
+const MAX_JSON_DEPTH = 8;
+const MAX_JSON_ENTRY_COUNT = 500;
+
+export function limitBodySize(maxBytes, message) {
+  return bodyLimit({
+    maxSize: maxBytes,
+    onError() {
+      throw new ApiError(413, "too_large", message);
+    },
+  });
+}
+
+function createUnknownFieldError(key) {
+  return createInputError(`The field “${key.slice(0, 40)}” isn’t known here.`);
+}
+
+function checkStructure(value, depth = 1) {
+  if (typeof value !== "object" || value === null) return;
+  if (depth > MAX_JSON_DEPTH) {
+    throw createInputError(`The request nests over ${MAX_JSON_DEPTH} levels.`);
+  }
+  const entries = Object.entries(value);
+  if (entries.length > MAX_JSON_ENTRY_COUNT) {
+    throw createInputError(`A list has over ${MAX_JSON_ENTRY_COUNT} entries.`);
+  }
+  for (const [key, child] of entries) {
+    // yup throws a TypeError on keys such as "constructor".
+    if (key in Object.prototype) throw createUnknownFieldError(key);
+    checkStructure(child, depth + 1);
+  }
+}
+
+/** Returns `input` normalized by the yup object `schema`, without unknown keys, or throws a 400. */
+export function validateInput(schema, input) {
+  checkStructure(input);
+  try {
+    return schema.validateSync(input, { stripUnknown: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    // yup's message for a type error quotes the value, which may be private.
+    const message =
+      error.type === "typeError"
+        ? `${error.path} must be of type ${error.params.type}.`
+        : error.message;
+    throw createInputError(message, error.path || undefined);
+  }
+}
+
+export async function readBody(c, schema) {
+  const body = await c.req.json().catch(() => null);
+  if (typeof body !== "object" || body === null || Array.isArray(body)) {
+    throw createInputError("The request body must be a JSON object.");
+  }
+  const unknownKey = Object.keys(body).find(
+    (key) => !Object.hasOwn(schema.fields, key),
+  );
+  if (unknownKey !== undefined) throw createUnknownFieldError(unknownKey);
+  return validateInput(schema, body);
+}
+
+export function readQuery(c, schema) {
+  return validateInput(schema, { ...c.req.query() });
+}
+
+/** A malformed id names no record, so it is a 404 like any other unknown id. */
+export function readIdParam(c, name = "id") {
+  const id = c.req.param(name);
+  if (!isUuid(id)) throw createNotFoundError();
+  return id.toLowerCase();
+}
+
+/** Each trusted proxy appends its peer to X-Forwarded-For; earlier entries are client input. */
+export function readClientAddress(c) {
+  const forwardedFor = c.req.header("X-Forwarded-For")?.split(",") ?? [];
+  const addresses = [...forwardedFor, c.env.incoming.socket.remoteAddress];
+  const index = addresses.length - 1 - c.var.services.trustedProxyCount;
+  return String(addresses[Math.max(0, index)]).trim();
+}
