@@ -5,10 +5,11 @@ import { Dialog } from "#components/ui/Dialog";
 import { Field } from "#components/ui/Field";
 import { FieldButton } from "#components/ui/FieldButton";
 import { MonthCalendar } from "#components/ui/MonthCalendar";
-import { formatDate, formatLocalDate } from "#utils/format";
+import { useLocalDate } from "#hooks/useNow";
+import { formatDate } from "#utils/format";
 
 function DatePicker({ value, initialDate, min, max, ...props }) {
-  const today = formatLocalDate(Date.now());
+  const today = useLocalDate();
   const [month, setMonth] = useState(() => {
     const date = value || initialDate || today;
     return getLaterDate(min || "", getEarlierDate(max || date, date)).slice(

@@ -31,18 +31,11 @@ export function PagedList({
   const tw = useTw();
   const scrollProps = useScrollProps(className);
 
-  async function loadNextPage() {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // Fetching a page would cancel a running refetch and leave earlier pages stale.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FlatList
       data={items ?? query.data}
       keyExtractor={(item) => item.id}
-      onEndReached={loadNextPage}
+      onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       windowSize={7}
       ListHeaderComponent={header}

@@ -1,0 +1,35 @@
+import { InviteActions } from "#components/Pairing/InviteActions";
+import { InviteCard } from "#components/Pairing/InviteCard";
+import { Button } from "#components/ui/Button";
+import { QueryBoundary } from "#components/ui/QueryBoundary";
+import { Skeleton } from "#components/ui/Skeleton";
+import { useInvite } from "#hooks/useInvite";
+
+export function InvitePane() {
+  const { query, isValid, isRenewing, renewInvite } = useInvite();
+  return (
+    <QueryBoundary
+      query={query}
+      skeleton={<Skeleton className="h-60 rounded-card" />}
+    >
+      {(invite) => (
+        <>
+          <InviteCard
+            invite={invite}
+            isValid={isValid}
+            isRenewing={isRenewing}
+          />
+          {isValid || isRenewing ? (
+            <InviteActions
+              code={invite.code}
+              disabled={isRenewing}
+              onRenew={renewInvite}
+            />
+          ) : (
+            <Button label="Get a new code" onPress={renewInvite} />
+          )}
+        </>
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import LogOut from "lucide-react-native/icons/log-out";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
+import { ListRow } from "#components/ui/ListRow";
+import { useConfirmedSignOut } from "#hooks/useConfirmedSignOut";
+
+export function RouteRow({ route, ...rowProps }) {
+  const navigation = useNavigation();
+  return <ListRow onPress={() => navigation.navigate(route)} {...rowProps} />;
+}
+
+export function PrivacyRow() {
+  return (
+    <RouteRow
+      route="Privacy"
+      icon={ShieldCheck}
+      title="Privacy"
+      subtitle="What we keep, and who can see it"
+    />
+  );
+}
+
+export function SignOutRow() {
+  return (
+    <ListRow icon={LogOut} title="Sign out" onPress={useConfirmedSignOut()} />
+  );
+}
+
+export function DeleteAccountRow() {
+  return (
+    <RouteRow
+      route="DeleteAccount"
+      icon={UserRoundX}
+      title="Delete account"
+      danger
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { ExportButton } from "#components/Settings/ExportButton";
+import { Card } from "#components/ui/Card";
+import { Text } from "#components/ui/Text";
+
+export function ExportOffer() {
+  return (
+    <Card>
+      <Text variant="subheading" role="heading">
+        Take a copy first
+      </Text>
+      <Text className="text-muted">
+        This is your last chance to save everything you two made together.
+      </Text>
+      <ExportButton label="Export everything" variant="soft" />
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+import { AvatarBadge } from "#components/Avatar/AvatarBadge";
+import { RouteRow } from "#components/Settings/AccountRows";
+import { Card } from "#components/ui/Card";
+import { useMe } from "#hooks/useMe";
+
+export function ProfileCard() {
+  const { name, avatar } = useMe();
+  return (
+    <Card>
+      <RouteRow
+        route="Profile"
+        leading={<AvatarBadge avatar={avatar} size={64} />}
+        title={name}
+        subtitle="Your name and avatar"
+      />
+    </Card>
+  );
+}
