@@ -1,0 +1,3 @@
+export function CalendarPane() {
+  return null;
+}

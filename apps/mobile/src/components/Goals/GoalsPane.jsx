@@ -1,0 +1,3 @@
+export function GoalsPane() {
+  return null;
+}

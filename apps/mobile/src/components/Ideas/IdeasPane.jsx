@@ -1,0 +1,3 @@
+export function IdeasPane() {
+  return null;
+}
