@@ -6,7 +6,8 @@ const MAX_INPUT_LENGTH = 40;
 const THOUSANDS_GROUP_LENGTH = 3;
 // Arabic-Indic, Persian, Devanagari and Bengali digits, which those locales' keypads type.
 const LOCAL_ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
-const CURRENCY_MARKER_PATTERN = /^[\p{L}\p{Sc}]+|[\p{L}\p{Sc}]+$/gu;
+const CURRENCY_MARKER_PATTERN =
+  /^[\p{L}\p{Sc}]+( \p{L}+)*|[\p{L}\p{Sc}]+( \p{L}+)*$/gu;
 // Ungrouped, grouped in thousands, or grouped in lakhs (1,23,456).
 const INTEGER_PATTERN =
   /^(\d*|[1-9]\d{0,2}([., '])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
@@ -29,7 +30,9 @@ function normalizeAmountText(text) {
 }
 
 function stripCurrencyMarkers(text, { code, name }) {
-  const symbol = formatMoney(0, code).replace(/[\d.\s]/g, "");
+  const symbol = normalizeAmountText(
+    formatMoney(0, code).replace(/[\d.]/g, ""),
+  );
   // The last character covers "$" typed for "CA$".
   const ownMarkers = [code, symbol, symbol.match(/\p{Sc}$/u)?.[0]];
   const ownNames = [name, `${name}s`].map((word) => word.toUpperCase());

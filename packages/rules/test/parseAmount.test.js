@@ -42,6 +42,7 @@ describe("parseAmount", () => {
     ["0,250", "KWD", 250],
     ["1,234.567", "KWD", 1234567],
     ["1500", "HUF", 150000],
+    ["F CFA 1,500", "XOF", 1500],
   ])("reads %j in %s as %i", (text, currency, expected) => {
     expect(parseAmount(text, currency)).toBe(expected);
   });
@@ -75,6 +76,12 @@ describe("parseAmount", () => {
         expect(parseAmount(formatCents(cents, currency), currency)).toBe(cents);
       }),
     );
+  });
+
+  test("accepts the displayed symbol of every currency", () => {
+    for (const { code } of CURRENCIES) {
+      expect(parseAmount(formatMoney(1234567, code), code)).toBe(1234567);
+    }
   });
 
   test("reads a euro amount as any locale writes it", () => {
