@@ -1,0 +1,31 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium() {
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) =>
+      EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+    )
+    .find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      "Chromium is not on PATH. Set CHROMIUM_PATH to its executable.",
+    );
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions() {
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    args: [
+      // No request leaves loopback.
+      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
+      "--no-proxy-server",
+      // A generated tone and picture stand in for the microphone and camera.
+      "--use-fake-device-for-media-stream",
+    ],
+  };
+}
