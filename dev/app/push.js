@@ -8,7 +8,7 @@ export function createPush(phoneName) {
     },
     async schedule(time) {
       console.info(`[push] daily reminder: ${time ?? "off"}`);
-      if (time) listeners.forEach((listener) => listener({ type: "reminder" }));
+      if (time) listeners.forEach((listener) => listener({ wasTapped: false }));
       return true;
     },
     onReceive(listener) {

@@ -15,7 +15,7 @@ function shareFile(uri, mimeType) {
 async function shareTextFile({ name, text, mimeType }) {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  await file.write(text);
+  file.write(text);
   await shareFile(file.uri, mimeType);
 }
 

@@ -1,20 +1,19 @@
 import { RootNavigator } from "#app/RootNavigator";
-import { DataProvider } from "#components/App/DataProvider";
+import { AppProviders } from "#components/App/AppProviders";
 import { ErrorBoundary } from "#components/App/ErrorBoundary";
-import { UiProvider } from "#components/ui/UiProvider";
-import { ServicesContext } from "#utils/services";
+import { AppLockGate } from "#components/AppLock/AppLockGate";
+import { PairingCelebration } from "#components/Pairing/PairingCelebration";
 
 /** @param {{services: import("#utils/services").Services}} props */
 export default function App({ services }) {
   return (
-    <ServicesContext value={services}>
-      <UiProvider>
-        <DataProvider>
-          <ErrorBoundary onError={services.crashReports.reportError}>
-            <RootNavigator />
-          </ErrorBoundary>
-        </DataProvider>
-      </UiProvider>
-    </ServicesContext>
+    <AppProviders services={services}>
+      <ErrorBoundary onError={services.crashReports.reportError}>
+        <AppLockGate>
+          <RootNavigator />
+          <PairingCelebration />
+        </AppLockGate>
+      </ErrorBoundary>
+    </AppProviders>
   );
 }

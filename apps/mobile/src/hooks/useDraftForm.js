@@ -7,7 +7,7 @@ import { useDraftKey } from "#hooks/useDraft";
 export function useDraftForm(key, options) {
   const { drafts } = useDataLayer();
   const draftKey = useDraftKey(key);
-  const [initialDraft] = useState(() => drafts.store.getState()[draftKey]);
+  const [initialDraft] = useState(() => drafts.getValue(draftKey));
   const form = useForm({
     ...options,
     defaultValues: { ...options.defaultValues, ...initialDraft },
@@ -28,7 +28,7 @@ export function useDraftForm(key, options) {
       if (!name) return;
       // Only edited fields are saved, so that a draft never restores outdated values of the others.
       const [field] = name.split(".");
-      const draft = drafts.store.getState()[draftKey];
+      const draft = drafts.getValue(draftKey);
       drafts.setValue(draftKey, {
         ...draft,
         [field]: structuredClone(values[field]),

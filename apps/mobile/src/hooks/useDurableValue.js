@@ -8,7 +8,7 @@ export function useDurableValue(durableStore, key, initialValue) {
 
   const setValue = useCallback(
     (update) => {
-      const currentValue = durableStore.store.getState()[key] ?? defaultValue;
+      const currentValue = durableStore.getValue(key) ?? defaultValue;
       const value =
         typeof update === "function" ? update(currentValue) : update;
       return durableStore.setValue(key, value);

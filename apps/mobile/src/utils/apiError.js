@@ -42,3 +42,8 @@ export function isRefusal(error) {
     status >= 400 && status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(status)
   );
 }
+
+/** True if the session has ended or the user is no longer in a couple. */
+export function isAccessRevoked({ status, code }) {
+  return status === 401 || code === "not_in_couple";
+}

@@ -45,12 +45,11 @@ export function createDataLayer({ services, session, onSessionEnd }) {
 
   function handleApiError({ status, code }) {
     if (status === 401) onSessionEnd();
-    // A 403 without the server's error body comes from a proxy, not from an unpairing.
-    if (status === 403 && code !== "server_fault") markUnpaired(queryClient);
+    if (code === "not_in_couple") markUnpaired(queryClient);
   }
 
   function handleEvent({ type, resources }) {
-    if (type === "ready" || type === "resync") {
+    if (type === "ready") {
       refetchResources(queryClient);
       outbox.flush();
     } else if (resources) {

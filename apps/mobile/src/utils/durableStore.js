@@ -8,6 +8,10 @@ export function createDurableStore(namespace) {
     store.setState(await namespace.readAll());
   }
 
+  function getValue(key) {
+    return store.getState()[key];
+  }
+
   function setValue(key, value) {
     store.setState({ [key]: value });
     return namespace.write(key, value);
@@ -22,5 +26,5 @@ export function createDurableStore(namespace) {
     return Promise.all(Object.keys(store.getState()).map(removeValue));
   }
 
-  return { store, restore, setValue, removeValue, clear };
+  return { store, restore, getValue, setValue, removeValue, clear };
 }

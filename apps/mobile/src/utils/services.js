@@ -48,7 +48,7 @@ import { createContext } from "react";
  * @property {() => Promise<{granted: boolean, token: string | null}>} register Asks for permission.
  * @property {(time: string | null) => Promise<boolean>} schedule Sets the daily reminder to "HH:mm", or
  *   cancels it with null. Never prompts; resolves to whether notifications are permitted.
- * @property {(listener: (notification: {type: "reminder" | "nudge"}) => void) => () => void} onReceive
+ * @property {(listener: (notification: {wasTapped: boolean}) => void) => () => void} onReceive
  */
 
 /**

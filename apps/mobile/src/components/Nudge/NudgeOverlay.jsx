@@ -1,0 +1,78 @@
+import { MINUTE_MS } from "@twomorrow/rules";
+import Heart from "lucide-react-native/icons/heart";
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AvatarBadge } from "#components/Avatar/AvatarBadge";
+import { Button } from "#components/ui/Button";
+import { Gradient } from "#components/ui/Gradient";
+import { IconButton } from "#components/ui/IconButton";
+import { Reveal } from "#components/ui/Reveal";
+import { Text } from "#components/ui/Text";
+import { useCouple } from "#hooks/useCouple";
+import { useNow } from "#hooks/useNow";
+import { useSendNudge } from "#hooks/useSendNudge";
+import { useTw } from "#hooks/useTw";
+import { useUnseenNudge } from "#hooks/useUnseenNudge";
+import { formatDateTime } from "#utils/format";
+import { playSuccessHaptic } from "#utils/haptics";
+
+function NudgeCard({ nudge, onClose }) {
+  const tw = useTw();
+  const { partner } = useCouple();
+  const { mutate: sendNudge, isPending } = useSendNudge();
+  const isRecent = useNow() - Date.parse(nudge.sentAt) < 2 * MINUTE_MS;
+  const title = `${partner.name} ${isRecent ? "is" : "was"} thinking of you`;
+
+  useEffect(() => {
+    playSuccessHaptic();
+    AccessibilityInfo.announceForAccessibility("Thinking of you");
+  }, []);
+
+  return (
+    <Gradient className="gap-3 rounded-card bg-brand p-4 shadow-card">
+      <View style={tw("flex-row items-center gap-3")}>
+        <AvatarBadge avatar={partner.avatar} size={52} />
+        <View role="alert" style={tw("flex-1")}>
+          <Text variant="subheading" className="text-on-brand">
+            {title}
+          </Text>
+          <Text variant="caption" className="text-on-brand">
+            {isRecent ? "Just now" : formatDateTime(nudge.sentAt)}
+          </Text>
+        </View>
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          variant="plain"
+          color="on-brand"
+          onPress={onClose}
+        />
+      </View>
+      <Button
+        small
+        variant="inverse"
+        icon={Heart}
+        label="Send one back"
+        loading={isPending}
+        onPress={() => sendNudge(undefined, { onSuccess: onClose })}
+      />
+    </Gradient>
+  );
+}
+
+/** Floats over any screen until dismissed. It is not modal, so it never interrupts typing. */
+export function NudgeOverlay() {
+  const tw = useTw();
+  const { top } = useSafeAreaInsets();
+  const { nudge, markSeen } = useUnseenNudge();
+  if (!nudge) return null;
+  return (
+    <View style={[tw("absolute w-full max-w-2xl self-center p-3"), { top }]}>
+      <Reveal key={nudge.id} spring>
+        <NudgeCard nudge={nudge} onClose={markSeen} />
+      </Reveal>
+    </View>
+  );
+}

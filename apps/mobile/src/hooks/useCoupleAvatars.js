@@ -1,0 +1,13 @@
+import { useCouple } from "#hooks/useCouple";
+import { useMe } from "#hooks/useMe";
+import { useToday } from "#hooks/useToday";
+
+/** The arguments of CoupleAvatars and renderCoupleSvg for this couple today. */
+export function useCoupleAvatars() {
+  const { data: today } = useToday();
+  return {
+    left: useMe().avatar,
+    right: useCouple().partner.avatar,
+    hugging: today?.harmony >= 70 && today.streak >= 3,
+  };
+}
