@@ -1,0 +1,75 @@
+import sql, { empty } from "sql-template-tag";
+import { awardStickers } from "#api/stickers/stickers";
+import { publishToCouple } from "#utils/events";
+import { buildPage, PAGE_SIZE } from "#utils/paging";
+import {
+  deleteRecord,
+  getRecord,
+  insertRecord,
+  updateRecord,
+} from "#utils/records";
+
+export function presentTrip({ sealer }, row) {
+  const stops = sealer.unseal(row.stops) ?? [];
+  return {
+    id: row.id,
+    title: sealer.unseal(row.title),
+    start: row.startDate,
+    end: row.endDate,
+    stops: stops.map(({ placeName, lat = null, lng = null }) => ({
+      placeName,
+      lat,
+      lng,
+    })),
+  };
+}
+
+function buildColumns({ sealer }, input) {
+  return {
+    id: input.id,
+    title: sealer.seal(input.title),
+    startDate: input.start,
+    endDate: input.end,
+    stops: sealer.seal(input.stops),
+  };
+}
+
+export async function listTrips(db, viewer, cursor) {
+  const afterCursor = cursor
+    ? sql`AND (start_date, id) < (${cursor.startDate}, ${cursor.id})`
+    : empty;
+  const { rows, nextCursor } = buildPage(
+    await db.query(sql`
+      SELECT id, title, start_date, end_date, stops FROM trips
+      WHERE couple_id = ${viewer.couple.id} ${afterCursor}
+      ORDER BY start_date DESC, id DESC
+      LIMIT ${PAGE_SIZE + 1}`),
+    ({ startDate, id }) => ({ startDate, id }),
+  );
+  return { trips: rows.map((row) => presentTrip(viewer, row)), nextCursor };
+}
+
+export async function getTrip(db, viewer, id) {
+  return presentTrip(viewer, await getRecord(db, viewer, "trips", id));
+}
+
+export async function createTrip(tx, viewer, input) {
+  const columns = buildColumns(viewer, input);
+  const row = await insertRecord(tx, viewer, "trips", columns);
+  await awardStickers(tx, viewer);
+  await publishToCouple(tx, viewer, { id: row.id, resources: ["trips"] });
+  return presentTrip(viewer, row);
+}
+
+export async function updateTrip(tx, viewer, id, changes) {
+  const columns = buildColumns(viewer, changes);
+  const row = await updateRecord(tx, viewer, "trips", id, columns);
+  await publishToCouple(tx, viewer, { id, resources: ["trips"] });
+  return presentTrip(viewer, row);
+}
+
+/** The trip's memories stay; their foreign key unlinks them. */
+export async function deleteTrip(tx, viewer, id) {
+  await deleteRecord(tx, viewer, "trips", id);
+  await publishToCouple(tx, viewer, { id, resources: ["trips", "memories"] });
+}

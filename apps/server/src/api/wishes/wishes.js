@@ -1,0 +1,82 @@
+import sql, { empty } from "sql-template-tag";
+import { createConflictError } from "#utils/errors";
+import { publishToCouple } from "#utils/events";
+import { buildPage, PAGE_SIZE } from "#utils/paging";
+import {
+  deleteRecord,
+  getRecord,
+  insertRecord,
+  updateRecord,
+} from "#utils/records";
+
+export function presentWish({ sealer }, row) {
+  return {
+    id: row.id,
+    ownerId: row.authorId,
+    title: sealer.unseal(row.title),
+    note: sealer.unseal(row.note),
+    url: sealer.unseal(row.url),
+    fulfilled: row.fulfilled,
+    createdAt: row.createdAt,
+  };
+}
+
+function buildColumns({ sealer }, input) {
+  return {
+    id: input.id,
+    title: sealer.seal(input.title),
+    note: sealer.seal(input.note),
+    url: sealer.seal(input.url),
+    fulfilled: input.fulfilled,
+  };
+}
+
+async function assertOwnWish(tx, viewer, id) {
+  const { authorId } = await getRecord(tx, viewer, "wishes", id);
+  if (authorId !== viewer.user.id) {
+    throw createConflictError(
+      "not_your_wish",
+      "Only the person who made this wish can change it.",
+    );
+  }
+}
+
+/** Open wishes come before fulfilled ones, each newest first. */
+export async function listWishes(db, viewer, { ownerId, cursor }) {
+  const afterCursor = cursor
+    ? sql`AND (NOT fulfilled, created_at, id) < (${!cursor.fulfilled}, ${cursor.createdAt}, ${cursor.id})`
+    : empty;
+  const { rows, nextCursor } = buildPage(
+    await db.query(sql`
+      SELECT id, author_id, title, note, url, fulfilled, created_at FROM wishes
+      WHERE couple_id = ${viewer.couple.id} AND author_id = ${ownerId ?? viewer.user.id} ${afterCursor}
+      ORDER BY NOT fulfilled DESC, created_at DESC, id DESC
+      LIMIT ${PAGE_SIZE + 1}`),
+    ({ fulfilled, createdAt, id }) => ({ fulfilled, createdAt, id }),
+  );
+  return { wishes: rows.map((row) => presentWish(viewer, row)), nextCursor };
+}
+
+export async function createWish(tx, viewer, input) {
+  const columns = buildColumns(viewer, { note: "", ...input });
+  const row = await insertRecord(tx, viewer, "wishes", columns);
+  await publishToCouple(tx, viewer, { id: row.id, resources: ["wishes"] });
+  return presentWish(viewer, row);
+}
+
+/** Either partner may set `fulfilled`; every other field is the owner's. */
+export async function updateWish(tx, viewer, id, changes) {
+  if (Object.keys(changes).some((field) => field !== "fulfilled")) {
+    await assertOwnWish(tx, viewer, id);
+  }
+  const columns = buildColumns(viewer, changes);
+  const row = await updateRecord(tx, viewer, "wishes", id, columns);
+  await publishToCouple(tx, viewer, { id, resources: ["wishes"] });
+  return presentWish(viewer, row);
+}
+
+export async function deleteWish(tx, viewer, id) {
+  await assertOwnWish(tx, viewer, id);
+  await deleteRecord(tx, viewer, "wishes", id);
+  await publishToCouple(tx, viewer, { id, resources: ["wishes"] });
+}
