@@ -28,6 +28,9 @@ const lightColors = {
   error: "#B00020",
   "error-soft": "#FCE8EC",
   success: "#188841",
+  sea: "#DCEAFF",
+  land: "#FFF6FB",
+  coast: "#D9C8F5",
 };
 
 const darkColors = {
@@ -48,6 +51,9 @@ const darkColors = {
   error: "#FF8A9B",
   "error-soft": "#42213A",
   success: "#4ADE80",
+  sea: "#161B30",
+  land: "#352A4B",
+  coast: "#54457A",
 };
 
 export const colorSchemes = { light: lightColors, dark: darkColors };
