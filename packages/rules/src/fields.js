@@ -13,17 +13,17 @@ export function normalizeText(text) {
     .trim();
 }
 
-// By default yup turns 5 into "5" and "true" into true.
-const WITHOUT_COERCION = { coerce: false };
+// By default yup turns 5 into "5". Its transform reads the option from the
+// constructed instance, so a plain clone() would have no effect.
+function disableCoercion(schema) {
+  return schema.withMutation(() => schema.clone({ coerce: false }));
+}
 
 /** A string that passes through `normalize` and is never coerced from another type. */
 export function createStringField(normalize = normalizeText) {
-  return yup
-    .string()
-    .clone(WITHOUT_COERCION)
-    .transform((value) =>
-      typeof value === "string" ? normalize(value) : value,
-    );
+  return disableCoercion(yup.string()).transform((value) =>
+    typeof value === "string" ? normalize(value) : value,
+  );
 }
 
 export function createTextField(maxLength) {
@@ -77,11 +77,11 @@ export function createChoiceField(choices) {
 }
 
 export function createBooleanField() {
-  return yup.boolean().clone(WITHOUT_COERCION);
+  return disableCoercion(yup.boolean());
 }
 
 export function createNumberField(min, max) {
-  return yup.number().clone(WITHOUT_COERCION).min(min).max(max);
+  return disableCoercion(yup.number()).min(min).max(max);
 }
 
 export function createIntegerField(min, max) {

@@ -51,8 +51,17 @@ export function validateInput(schema, input) {
   }
 }
 
+/** Returns null for malformed `text`, whose SyntaxError would quote it. */
+export function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
 export async function readBody(c, schema) {
-  const body = await c.req.json().catch(() => null);
+  const body = parseJson((await c.req.text()) || "{}");
   if (typeof body !== "object" || body === null || Array.isArray(body)) {
     throw createInputError("The request body must be a JSON object.");
   }

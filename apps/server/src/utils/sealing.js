@@ -9,6 +9,8 @@ import { LRUCache } from "lru-cache";
 
 const ALGORITHM = "aes-256-gcm";
 const KEY_BYTES = 32;
+// Without padding, the sealed length alone would tell true from false.
+const MIN_JSON_LENGTH = 16;
 export const NONCE_BYTES = 12;
 export const TAG_BYTES = 16;
 
@@ -38,7 +40,9 @@ export function createSealer(key) {
     seal(value) {
       if (value === null || value === undefined) return value;
       const nonce = randomBytes(NONCE_BYTES);
-      const plaintext = Buffer.from(JSON.stringify(value));
+      const plaintext = Buffer.from(
+        JSON.stringify(value).padEnd(MIN_JSON_LENGTH),
+      );
       const box = Buffer.concat([nonce, encryptBytes(key, nonce, plaintext)]);
       return box.toString("base64");
     },

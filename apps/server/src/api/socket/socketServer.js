@@ -3,6 +3,7 @@ import { createConnectionRegistry } from "#api/socket/connectionRegistry";
 import { ApiError } from "#utils/errors";
 import { startEventListener } from "#utils/eventListener";
 import { CLOSE_CODE_SESSION_ENDED } from "#utils/events";
+import { parseJson } from "#utils/request";
 import { loadViewerByToken } from "#utils/viewer";
 
 const MAX_MESSAGE_BYTES = 1024;
@@ -10,14 +11,6 @@ const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const CLOSE_CODE_POLICY_VIOLATION = 1008;
 const CLOSE_CODE_RETRY = 1012;
-
-function parseMessage(data) {
-  try {
-    return JSON.parse(data);
-  } catch {
-    return null;
-  }
-}
 
 // The token is the first message, because a URL would put it into proxy logs.
 function handleConnection(services, registry, socket) {
@@ -30,7 +23,7 @@ function handleConnection(services, registry, socket) {
 
   socket.once("message", async (data) => {
     clearTimeout(authenticationTimer);
-    const token = parseMessage(data)?.token;
+    const token = parseJson(data)?.token;
     if (typeof token !== "string") {
       socket.close(CLOSE_CODE_POLICY_VIOLATION);
       return;
@@ -47,7 +40,7 @@ function handleConnection(services, registry, socket) {
 
   // Phones cannot see protocol-level pings, so they send their own.
   socket.on("message", (data) => {
-    if (parseMessage(data)?.type === "ping") {
+    if (parseJson(data)?.type === "ping") {
       socket.send(JSON.stringify({ type: "pong" }));
     }
   });
