@@ -1,15 +1,19 @@
+// eslint-plugin-import's default resolver ignores "imports" and "exports" in package.json.
 const { createRequire, isBuiltin } = require("node:module");
 
-// eslint-plugin-import's default resolver ignores "imports" and "exports" in package.json.
+function findModulePath(specifier, importerPath) {
+  try {
+    return createRequire(importerPath).resolve(specifier);
+  } catch {
+    return null;
+  }
+}
+
 exports.interfaceVersion = 2;
 exports.resolve = (specifier, importerPath) => {
   if (isBuiltin(specifier)) return { found: true, path: null };
-  try {
-    return {
-      found: true,
-      path: createRequire(importerPath).resolve(specifier),
-    };
-  } catch {
-    return { found: false };
-  }
+  const path =
+    findModulePath(specifier, importerPath) ??
+    findModulePath(`${specifier}.jsx`, importerPath);
+  return { found: path !== null, path };
 };

@@ -15,7 +15,7 @@ import { seedWishes } from "./seedWishes.js";
 
 const HISTORY_DAY_COUNT = 42;
 
-// Each is called once a day with `{ maya, theo, daysAgo, date }` and writes through the API.
+// Each is called once a day with `{ maya, theo, daysAgo, date, db }` and writes through the API.
 const SEEDERS = [
   seedQuestions,
   seedConnect,
@@ -52,7 +52,7 @@ export async function seedDemoCouple(
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo -= 1) {
     const { date } = await maya.get("/today");
     for (const seedFeature of SEEDERS)
-      await seedFeature({ maya, theo, daysAgo, date });
+      await seedFeature({ maya, theo, daysAgo, date, db });
     if (daysAgo > 0) clock.advanceBy(DAY_MS);
   }
   await maya.delete("/sessions/current");
