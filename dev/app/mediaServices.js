@@ -1,1 +1,5 @@
 export const mediaServices = {};
+
+export async function createMediaServices() {
+  return mediaServices;
+}

@@ -1,0 +1,3 @@
+export function CapsuleCelebration() {
+  return null;
+}
