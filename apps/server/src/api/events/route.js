@@ -1,3 +1,59 @@
+import {
+  createDateField,
+  eventChangesSchema,
+  eventRangeSchema,
+  eventSchema,
+} from "@twomorrow/rules";
 import { Hono } from "hono";
+import * as yup from "yup";
+import {
+  createEvent,
+  deleteEvent,
+  restoreOccurrence,
+  skipOccurrence,
+  updateEvent,
+} from "#api/events/events";
+import { listOccurrences } from "#api/events/occurrences";
+import { respondToWrite } from "#utils/coupleWrites";
+import { requireCouple } from "#utils/guards";
+import {
+  readBody,
+  readIdParam,
+  readQuery,
+  validateInput,
+} from "#utils/request";
 
-export const eventRoutes = new Hono();
+const skipParamsSchema = yup.object({ date: createDateField().required() });
+
+function respondToSkipChange(c, changeSkip) {
+  const id = readIdParam(c);
+  const { date } = validateInput(skipParamsSchema, { ...c.req.param() });
+  return respondToWrite(c, (tx, viewer) => changeSkip(tx, viewer, id, date));
+}
+
+export const eventRoutes = new Hono()
+  .get("/events", requireCouple, async (c) => {
+    const range = readQuery(c, eventRangeSchema);
+    return c.json(await listOccurrences(c.var.db, c.var.viewer, range));
+  })
+  .post("/events", requireCouple, async (c) => {
+    const input = await readBody(c, eventSchema);
+    return respondToWrite(c, (tx, viewer) => createEvent(tx, viewer, input));
+  })
+  .patch("/events/:id", requireCouple, async (c) => {
+    const id = readIdParam(c);
+    const changes = await readBody(c, eventChangesSchema);
+    return respondToWrite(c, (tx, viewer) =>
+      updateEvent(tx, viewer, id, changes),
+    );
+  })
+  .delete("/events/:id", requireCouple, (c) => {
+    const id = readIdParam(c);
+    return respondToWrite(c, (tx, viewer) => deleteEvent(tx, viewer, id));
+  })
+  .put("/events/:id/skips/:date", requireCouple, (c) =>
+    respondToSkipChange(c, skipOccurrence),
+  )
+  .delete("/events/:id/skips/:date", requireCouple, (c) =>
+    respondToSkipChange(c, restoreOccurrence),
+  );
