@@ -1,1 +1,5 @@
-export const tripServices = {};
+import { captureView } from "./captureView.js";
+import { location } from "./location.js";
+import { MapFrame } from "./MapFrame.jsx";
+
+export const tripServices = { captureView, location, MapFrame };

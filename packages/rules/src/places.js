@@ -2,7 +2,7 @@ import * as yup from "yup";
 import { MAX_LATITUDE, MAX_LONGITUDE } from "./coordinates.js";
 import { createNumberField, createTextField } from "./fields.js";
 
-export { formatCoordinates, parseCoordinates } from "./coordinates.js";
+export * from "./coordinates.js";
 
 export const MAX_PLACE_NAME_LENGTH = 120;
 
