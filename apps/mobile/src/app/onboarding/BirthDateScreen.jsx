@@ -31,7 +31,7 @@ export default function BirthDateScreen() {
       onBack={confirmSignOut}
       icon={Cake}
       heading="When were you born?"
-      message="We ask to check that you’re an adult. Around your birthday, a question may notice."
+      message="Twomorrow is for adults, so we check your age. You may also get a birthday question."
     >
       <FormField
         {...form.fieldProps}

@@ -7,6 +7,7 @@ import { Reveal } from "#components/ui/Reveal";
 import { Text } from "#components/ui/Text";
 import { useTw } from "#hooks/useTw";
 import { playSuccessHaptic } from "#utils/haptics";
+import { useOverlayCount } from "#utils/overlays";
 
 export function Celebration({
   visible,
@@ -18,7 +19,9 @@ export function Celebration({
 }) {
   const tw = useTw();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  // iOS cannot present this modal beside an open sheet or dialog, so it waits for them.
+  const overlayCount = useOverlayCount();
+  if (!visible || overlayCount > 0) return null;
   return (
     <Modal
       transparent

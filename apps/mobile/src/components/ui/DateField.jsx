@@ -19,6 +19,8 @@ function DatePicker({ value, initialDate, min, max, ...props }) {
   });
   return (
     <MonthCalendar
+      // The height of six weeks, so that the arrows stay in place between months.
+      className="min-h-90"
       month={month}
       onMonthChange={setMonth}
       selected={value}

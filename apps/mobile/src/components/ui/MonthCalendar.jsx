@@ -4,6 +4,7 @@ import { CalendarDay } from "#components/ui/CalendarDay";
 import { MonthGrid } from "#components/ui/MonthGrid";
 import { MonthHeader } from "#components/ui/MonthHeader";
 import { MonthPicker } from "#components/ui/MonthPicker";
+import { useTw } from "#hooks/useTw";
 import { isPeriodInRange } from "#utils/months";
 
 /** A controlled YYYY-MM `month`. `renderDay(date)` replaces the default cell. */
@@ -17,7 +18,9 @@ export function MonthCalendar({
   max,
   renderDay,
   startWithYear = false,
+  className,
 }) {
+  const tw = useTw();
   const [isPickingMonth, setIsPickingMonth] = useState(startWithYear);
 
   function selectMonth(nextMonth) {
@@ -38,7 +41,7 @@ export function MonthCalendar({
   }
 
   return (
-    <View>
+    <View style={tw(className)}>
       <MonthHeader
         month={month}
         min={min}

@@ -46,7 +46,7 @@ function YearGrid({ years, selectedYear, onSelect }) {
       ref={scrollView}
       nestedScrollEnabled
       onContentSizeChange={scrollToSelection}
-      style={tw("h-72")}
+      style={tw("h-72 border-b border-t border-line")}
       contentContainerStyle={tw("flex-row flex-wrap")}
     >
       {years.map((year) => (

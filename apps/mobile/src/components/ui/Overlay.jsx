@@ -1,10 +1,13 @@
+import { useEffect } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useTw } from "#hooks/useTw";
+import { registerOverlay } from "#utils/overlays";
 
 /** A dimmed modal layer that ends above the keyboard and closes on a tap outside its content. */
 export function Overlay({ label, onClose, children }) {
   const tw = useTw();
+  useEffect(registerOverlay, []);
   return (
     <Modal
       transparent

@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "#components/ui/IconButton";
 import { Spinner } from "#components/ui/Spinner";
 import { Text } from "#components/ui/Text";
 import { useTw } from "#hooks/useTw";
+
+// Below this width a full-size title does not fit beside three actions.
+const NARROW_WIDTH = 360;
 
 function BackButton({ onPress }) {
   return (
@@ -18,6 +21,7 @@ function NavigationBackButton() {
 
 export function ScreenHeader({ title, back, onBack, actions, refreshing }) {
   const tw = useTw();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const hasBackButton = Boolean(back || onBack);
   if (!title && !hasBackButton && !actions) return null;
   return (
@@ -27,25 +31,27 @@ export function ScreenHeader({ title, back, onBack, actions, refreshing }) {
       <View
         style={tw(
           "flex-1 flex-row items-center gap-2",
-          hasBackButton && "justify-center pl-7",
+          hasBackButton && "justify-center",
         )}
       >
         {Boolean(title) && (
           <Text
             variant={hasBackButton ? "subheading" : "title"}
             role="heading"
-            numberOfLines={1}
+            numberOfLines={hasBackButton ? 2 : 1}
             maxFontSizeMultiplier={1.4}
-            className="shrink"
+            className={[
+              "shrink",
+              hasBackButton && "text-center",
+              !hasBackButton && isNarrow && "text-[24px] leading-8",
+            ]}
           >
             {title}
           </Text>
         )}
-        <View style={tw(hasBackButton && "w-5")}>
-          {refreshing && <Spinner aria-label="Refreshing" />}
-        </View>
       </View>
       <View style={tw("min-w-11 flex-row items-center justify-end gap-2")}>
+        {refreshing && <Spinner aria-label="Refreshing" />}
         {actions}
       </View>
     </View>

@@ -78,6 +78,8 @@ export function TextField({
           onFocus={handleFocus}
           onBlur={handleBlur}
           multiline={multiline}
+          // The input grows instead, so iOS scrolls the screen to keep the caret above the keyboard.
+          scrollEnabled={false}
           textAlignVertical={multiline ? "top" : "center"}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
@@ -85,7 +87,7 @@ export function TextField({
           style={[
             tw(
               "min-h-12 min-w-0 flex-1 px-3 py-2 font-semibold text-[16px] text-ink",
-              multiline && "max-h-56 min-h-28 py-3",
+              multiline && "min-h-28 py-3",
               inputClassName,
             ),
             // The surrounding box draws the focus ring.
