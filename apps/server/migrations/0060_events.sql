@@ -15,14 +15,15 @@ CREATE TABLE events (
   -- The local dates that all occurrences lie between; 'infinity' for a routine with no end.
   first_date date NOT NULL,
   last_date date NOT NULL,
-  -- Keyed hashes of an imported event's identity and of its content at the last import.
-  import_key text,
+  -- Keyed hashes of an imported event's UID, RECURRENCE-ID and content at the last import.
+  import_uid text,
+  import_instance text,
   import_digest text,
   field_versions jsonb NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON events (couple_id, last_date, first_date);
-CREATE UNIQUE INDEX ON events (author_id, import_key);
+CREATE UNIQUE INDEX ON events (author_id, import_uid, import_instance);
 CREATE INDEX ON events (owner_id);
 
 CREATE TABLE event_skips (

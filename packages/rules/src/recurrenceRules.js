@@ -32,7 +32,7 @@ const PART_PATTERNS = {
   BYSECOND: /^\d\d?$/,
 };
 
-function normalizeRule(text) {
+export function normalizeRule(text) {
   return text
     .toUpperCase()
     .replace(/\s/g, "")

@@ -19,7 +19,7 @@ export function presentEvent({ sealer }, row) {
     note: sealer.unseal(row.note) ?? "",
     ownerId: row.ownerId,
     busy: row.busy,
-    imported: row.importKey !== null,
+    imported: row.importUid !== null,
     allDay: isAllDay(row.schedule),
     ...row.schedule,
   };

@@ -12,7 +12,7 @@ const ZONE_MARGIN_DAYS = 2;
 
 function selectEventRows(db, viewer, from, to) {
   const statement = sql`
-    SELECT id, owner_id, title, note, busy, schedule, import_key,
+    SELECT id, owner_id, title, note, busy, schedule, import_uid,
       ARRAY(
         SELECT date::text FROM event_skips
         WHERE event_id = events.id

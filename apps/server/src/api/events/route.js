@@ -13,6 +13,7 @@ import {
   skipOccurrence,
   updateEvent,
 } from "#api/events/events";
+import { calendarFileRoutes } from "#api/events/ics/route";
 import { listOccurrences } from "#api/events/occurrences";
 import { respondToWrite } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
@@ -32,6 +33,7 @@ function respondToSkipChange(c, changeSkip) {
 }
 
 export const eventRoutes = new Hono()
+  .route("/", calendarFileRoutes)
   .get("/events", requireCouple, async (c) => {
     const range = readQuery(c, eventRangeSchema);
     return c.json(await listOccurrences(c.var.db, c.var.viewer, range));

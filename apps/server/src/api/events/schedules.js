@@ -42,7 +42,7 @@ function convertToZone(schedule) {
 }
 
 /** Moves `schedule` to start on `date`, at the same clock times. */
-function moveSchedule(schedule, date) {
+export function moveSchedule(schedule, date) {
   const endDate = addDays(date, countSpanDays(schedule));
   return {
     ...schedule,
