@@ -26,6 +26,7 @@ export function getLaunchOptions() {
       "--no-proxy-server",
       // A generated tone and picture stand in for the microphone and camera.
       "--use-fake-device-for-media-stream",
+      "--autoplay-policy=no-user-gesture-required",
     ],
   };
 }

@@ -1,3 +1,4 @@
+import { isHugging } from "@twomorrow/rules";
 import { useCouple } from "#hooks/useCouple";
 import { useMe } from "#hooks/useMe";
 import { useToday } from "#hooks/useToday";
@@ -8,6 +9,6 @@ export function useCoupleAvatars() {
   return {
     left: useMe().avatar,
     right: useCouple().partner.avatar,
-    hugging: today?.harmony >= 70 && today.streak >= 3,
+    hugging: Boolean(today) && isHugging(today),
   };
 }

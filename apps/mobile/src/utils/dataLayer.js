@@ -76,6 +76,11 @@ export function createDataLayer({ services, session, onSessionEnd }) {
     stopFunctions = [];
   }
 
+  async function clearUserData() {
+    await Promise.all(userStores.map((store) => store.clear()));
+    await services.files.removeAll(userId);
+  }
+
   return {
     userId,
     api,
@@ -87,6 +92,6 @@ export function createDataLayer({ services, session, onSessionEnd }) {
     start,
     stop,
     clearCaches: () => Promise.all([persistence.clear(), clearImageCaches()]),
-    clearUserData: () => Promise.all(userStores.map((store) => store.clear())),
+    clearUserData,
   };
 }

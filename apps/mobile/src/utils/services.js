@@ -13,6 +13,9 @@ import { createContext } from "react";
  * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
  * @property {SharingService} sharing
  * @property {FileService} files
+ * @property {{getPosition(): Promise<{lat: number, lng: number}>}} location
+ * @property {(viewRef: object) => Promise<string>} captureView Resolves to the URI of a PNG.
+ * @property {Function} MapFrame A component of `{html, onMessage, onFailure}` whose ref has `postMessage`.
  * @property {PushService} push
  * @property {SubscriptionService} [subscription] Without it, nothing offers a purchase.
  * @property {WidgetService} widget
@@ -35,12 +38,13 @@ import { createContext } from "react";
  */
 
 /**
- * The part that the outbox uses. `file` is a JSON descriptor of a durable local file.
+ * The part that the data layer uses. `file` is a JSON descriptor of a durable local file.
  *
  * @typedef {object} FileService
  * @property {(file: object, request: {url, headers, onProgress, signal}) => Promise<{status: number, body: string}>} upload
  *   Resolves for every HTTP status and rejects when no response arrives.
  * @property {(file: object) => Promise<void>} remove
+ * @property {(userId: string) => Promise<void>} removeAll
  */
 
 /**

@@ -43,10 +43,11 @@ export function stubApi(routes) {
     requests.push(request);
     const result = await getResult(request);
     if (result === NO_RESPONSE) throw new AxiosError("Network Error");
-    if (result instanceof ErrorResponse) {
-      throw new AxiosError("Request failed", undefined, config, null, result);
-    }
-    return { status: 200, data: JSON.stringify(result), config };
+    const { status, data } =
+      result instanceof ErrorResponse ? result : { status: 200, data: result };
+    const response = { status, data: JSON.stringify(data), config };
+    if (config.validateStatus(status)) return response;
+    throw new AxiosError("Request failed", undefined, config, null, response);
   };
 
   return {

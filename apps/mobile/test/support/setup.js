@@ -1,5 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
-import { notifyManager } from "@tanstack/react-query";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
 import fc from "fast-check";
 
@@ -35,4 +35,12 @@ configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => {
   if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(notify);
   else notify();
+});
+
+// The cache's garbage-collection timers would keep Jest running after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
 });

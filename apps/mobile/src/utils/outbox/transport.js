@@ -10,27 +10,43 @@ function parseJson(text) {
 
 /** Turns outbox entries into HTTP requests. Both functions reject with an ApiError. */
 export function createTransport({ api, services, onError }) {
-  /** Resolves to the media key. The entry's id makes a repeated upload return the same key. */
-  async function uploadFile(entry, { signal, onProgress }) {
+  async function postFile(entry, file, path, options) {
     const { status, body } = await services.files
-      .upload(entry.file, {
-        url: api.getUri({ url: "/media" }),
+      .upload(file, {
+        url: api.getUri({ url: path }),
         headers: {
           Authorization: api.defaults.headers.Authorization,
           "X-Couple-Id": entry.coupleId,
           "Idempotency-Key": entry.id,
         },
-        signal,
-        onProgress,
+        ...options,
       })
       .catch(() => {
         throw createNetworkError();
       });
-    const responseBody = parseJson(body);
-    if (responseBody?.mediaKey) return responseBody.mediaKey;
-    const error = createResponseError(status, responseBody);
-    onError(error);
-    throw error;
+    return { status, body: parseJson(body) };
+  }
+
+  /** Resolves to the media key. The entry's id makes a repeated upload return the same key. */
+  async function uploadFile(entry, { signal, onProgress }) {
+    const { file } = entry;
+    const { status, body } = await postFile(entry, file, "/media", {
+      signal,
+      onProgress,
+    });
+    if (!body?.mediaKey) {
+      const error = createResponseError(status, body);
+      onError(error);
+      throw error;
+    }
+    if (file.poster) {
+      // A video plays without its poster, so a failure here must not repeat the video's upload.
+      const path = `/media/${body.mediaKey}/poster`;
+      await Promise.allSettled([
+        postFile(entry, file.poster, path, { signal }),
+      ]);
+    }
+    return body.mediaKey;
   }
 
   async function sendWrite(entry, { signal }) {

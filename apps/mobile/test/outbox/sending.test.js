@@ -1,0 +1,152 @@
+import { onlineManager } from "@tanstack/react-query";
+import { HOUR_MS } from "@twomorrow/rules";
+import { createErrorResponse, NO_RESPONSE } from "../support/apiStub";
+import {
+  advanceTime,
+  buildWrite,
+  createDeferred,
+  startDataLayer,
+} from "../support/dataLayer";
+import { ME } from "../support/fixtures";
+
+const SERVER_FAULT = createErrorResponse(500);
+
+test("a write made offline is sent after a restart and a reconnect", async () => {
+  onlineManager.setOnline(false);
+  const phone = await startDataLayer({ routes: { "DELETE /notes/a": {} } });
+  await phone.outbox.enqueue(buildWrite("DELETE", "a"));
+  const restartedPhone = await phone.restart();
+  onlineManager.setOnline(true);
+  await advanceTime();
+  expect(restartedPhone.listRequests("DELETE /notes/a")).toHaveLength(1);
+  expect(restartedPhone.listEntries()).toEqual([]);
+});
+
+test("a write that cannot be stored fails and is not sent", async () => {
+  const phone = await startDataLayer();
+  phone.services.storage.setItem = () => Promise.reject(new Error("Disk full"));
+  await phone.outbox.enqueue(buildWrite("POST", "a"));
+  await advanceTime();
+  expect(phone.listEntries()).toMatchObject([
+    { status: "failed", error: { code: "storage_full" } },
+  ]);
+  expect(phone.listRequests()).toEqual([]);
+});
+
+test("writtenAt increases while the clock stands still", async () => {
+  onlineManager.setOnline(false);
+  const phone = await startDataLayer();
+  await phone.outbox.enqueue(buildWrite("PATCH", "a"));
+  const restartedPhone = await phone.restart();
+  await restartedPhone.outbox.enqueue(buildWrite("PATCH", "a"));
+  expect(restartedPhone.listEntries().map((entry) => entry.writtenAt)).toEqual([
+    "2027-01-15T12:00:00.000Z",
+    "2027-01-15T12:00:00.001Z",
+  ]);
+});
+
+test("a retry repeats the write's id and time", async () => {
+  const phone = await startDataLayer({
+    routes: { "PATCH /notes/a": NO_RESPONSE },
+  });
+  await phone.outbox.enqueue(buildWrite("PATCH", "a"));
+  await advanceTime(1000);
+  const [{ id, writtenAt }] = phone.listEntries();
+  const headers = { "X-Write-Id": id, "X-Written-At": writtenAt };
+  expect(phone.listRequests()).toMatchObject([{ headers }, { headers }]);
+});
+
+test("a server fault backs off and never gives up", async () => {
+  const phone = await startDataLayer({
+    routes: { "PATCH /notes/a": SERVER_FAULT },
+  });
+  await phone.outbox.enqueue(buildWrite("PATCH", "a"));
+  await advanceTime(HOUR_MS);
+  expect(phone.listRequests().length).toBeLessThan(35);
+  expect(phone.listEntries()).toMatchObject([{ status: "queued" }]);
+});
+
+test("a failing write delays its own record only", async () => {
+  const phone = await startDataLayer({
+    routes: { "PATCH /notes/a": SERVER_FAULT, "PATCH /notes/b": {} },
+  });
+  await phone.outbox.enqueue(buildWrite("PATCH", "a"));
+  await phone.outbox.enqueue(buildWrite("DELETE", "a"));
+  await phone.outbox.enqueue(buildWrite("PATCH", "b"));
+  await advanceTime();
+  expect(phone.listRequests().map(({ route }) => route)).toEqual([
+    "PATCH /notes/a",
+    "PATCH /notes/b",
+  ]);
+});
+
+test("a write keeps its couple after the user pairs with someone else", async () => {
+  onlineManager.setOnline(false);
+  const phone = await startDataLayer();
+  await phone.outbox.enqueue(buildWrite("POST", "a"));
+  phone.queryClient.setQueryData(["me"], { ...ME, coupleId: "new-couple" });
+  onlineManager.setOnline(true);
+  await advanceTime();
+  expect(phone.listRequests()[0].headers["X-Couple-Id"]).toBe(ME.coupleId);
+});
+
+test("another account on the same phone neither sees nor sends a write", async () => {
+  onlineManager.setOnline(false);
+  const phone = await startDataLayer();
+  await phone.outbox.enqueue(buildWrite("POST", "a"));
+  const otherAccount = await phone.restart({ me: { ...ME, id: "other-user" } });
+  onlineManager.setOnline(true);
+  await advanceTime();
+  expect(otherAccount.listEntries()).toEqual([]);
+  expect(otherAccount.listRequests()).toEqual([]);
+});
+
+describe("a sent write stays overlaid", () => {
+  test("when a list requested before it arrives after it", async () => {
+    const [staleList, freshList] = [createDeferred(), createDeferred()];
+    const getList = jest
+      .fn()
+      .mockReturnValueOnce(staleList.promise)
+      .mockReturnValueOnce(freshList.promise);
+    const phone = await startDataLayer({
+      routes: { "GET /notes": getList, "PATCH /notes/a": {} },
+    });
+    phone.mountQuery("notes");
+    await phone.outbox.submit(buildWrite("PATCH", "a"));
+
+    staleList.resolve({ done: false });
+    await advanceTime();
+    expect(phone.listEntries()).toMatchObject([{ status: "sent" }]);
+
+    freshList.resolve({ done: true });
+    await advanceTime();
+    expect(phone.listEntries()).toEqual([]);
+  });
+
+  test("until a list that was not on screen is refetched", async () => {
+    const phone = await startDataLayer({
+      routes: { "GET /notes": { done: true }, "PATCH /notes/a": {} },
+    });
+    phone.queryClient.setQueryData(["notes"], { done: false });
+    await phone.outbox.submit(buildWrite("PATCH", "a"));
+    expect(phone.listEntries()).toMatchObject([{ status: "sent" }]);
+
+    phone.mountQuery("notes");
+    await advanceTime();
+    expect(phone.listEntries()).toEqual([]);
+  });
+
+  test("across a restart while the refetch fails", async () => {
+    const phone = await startDataLayer({
+      routes: { "GET /notes": NO_RESPONSE, "PATCH /notes/a": {} },
+    });
+    phone.queryClient.setQueryData(["notes"], { done: false });
+    phone.mountQuery("notes");
+    await phone.outbox.submit(buildWrite("PATCH", "a"));
+    await advanceTime(10_000);
+    const restartedPhone = await phone.restart();
+    restartedPhone.mountQuery("notes");
+    await advanceTime(10_000);
+    expect(restartedPhone.listEntries()).toMatchObject([{ status: "sent" }]);
+  });
+});
