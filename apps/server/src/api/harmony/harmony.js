@@ -52,7 +52,7 @@ export async function getHarmonyBreakdown(db, viewer) {
   };
 }
 
-/** Stores harmony on the couple. Requires the couple's lock and a current `current_day`. */
+/** Recomputes the couple's stored harmony. Requires the couple's lock. */
 export async function refreshHarmony(tx, viewer) {
   const { harmony } = await getHarmonyBreakdown(tx, viewer);
   await tx.query(

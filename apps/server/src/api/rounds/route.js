@@ -1,3 +1,42 @@
+import { createIntegerField, roundResponseSchema } from "@twomorrow/rules";
 import { Hono } from "hono";
+import { getCurrentRound } from "#api/rounds/currentRound";
+import {
+  markRevealSeen,
+  skipRound,
+  submitResponse,
+} from "#api/rounds/responses";
+import { listFinishedRounds } from "#api/rounds/rounds";
+import { respondToWrite } from "#utils/coupleWrites";
+import { requireCouple } from "#utils/guards";
+import { readCursor } from "#utils/paging";
+import { readBody, readIdParam } from "#utils/request";
 
-export const roundRoutes = new Hono();
+const MAX_ROUND_NUMBER = 2 ** 31 - 1;
+const CURSOR_FIELDS = {
+  number: createIntegerField(1, MAX_ROUND_NUMBER).required(),
+};
+
+export const roundRoutes = new Hono()
+  .get("/rounds", requireCouple, async (c) => {
+    const cursor = readCursor(c, CURSOR_FIELDS);
+    return c.json(await listFinishedRounds(c.var.db, c.var.viewer, cursor));
+  })
+  .get("/rounds/current", requireCouple, async (c) => {
+    return c.json(await getCurrentRound(c.var.db, c.var.viewer));
+  })
+  .put("/rounds/:id/response", requireCouple, async (c) => {
+    const id = readIdParam(c);
+    const input = await readBody(c, roundResponseSchema);
+    return respondToWrite(c, (tx, viewer) =>
+      submitResponse(tx, viewer, id, input),
+    );
+  })
+  .put("/rounds/:id/seen", requireCouple, (c) => {
+    const id = readIdParam(c);
+    return respondToWrite(c, (tx, viewer) => markRevealSeen(tx, viewer, id));
+  })
+  .post("/rounds/:id/skip", requireCouple, (c) => {
+    const id = readIdParam(c);
+    return respondToWrite(c, (tx, viewer) => skipRound(tx, viewer, id));
+  });
