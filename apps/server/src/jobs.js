@@ -7,6 +7,7 @@ import {
 } from "#api/media/cleanup";
 import { purgeDeletedMemories } from "#api/memories/deletedMemories";
 import { deleteIdleSessions } from "#api/sessions/sessions";
+import { purgeDeletedTodos } from "#api/todos/todos";
 import { deleteExpiredRateLimits } from "#utils/rateLimits";
 
 // A failed run is not retried, because the next one does the same work.
@@ -17,6 +18,7 @@ const POLL_INTERVAL_MS = 60_000;
 export async function runCleanup(services) {
   await purgeFormerCouples(services);
   await purgeDeletedMemories(services);
+  await purgeDeletedTodos(services);
   await deleteIdleSessions(services);
   await deleteExpiredCodes(services);
   await deleteExpiredRateLimits(services);
