@@ -1,9 +1,9 @@
-import sql from "sql-template-tag";
+import { buildPostsQuery, presentPhotoDay } from "#api/photos/photoDays";
 
-export function buildTodayPhotosQuery() {
-  return sql`NULL`;
+export function buildTodayPhotosQuery(viewer) {
+  return buildPostsQuery(viewer, viewer.couple.currentDay);
 }
 
-export function presentTodayPhotos() {
-  return null;
+export function presentTodayPhotos(viewer, posts) {
+  return presentPhotoDay(viewer, { date: viewer.couple.currentDay, posts });
 }
