@@ -1,3 +1,69 @@
+import {
+  capsuleSchema,
+  createChoiceField,
+  createDateField,
+  createIdField,
+} from "@twomorrow/rules";
 import { Hono } from "hono";
+import * as yup from "yup";
+import { getCapsule, listCapsules } from "#api/capsules/capsules";
+import {
+  createCapsule,
+  deleteCapsule,
+  markCapsuleSeen,
+  tapCapsule,
+} from "#api/capsules/capsuleWrites";
+import { removeFilesAfterWrite } from "#api/media/cleanup";
+import { respondToWrite } from "#utils/coupleWrites";
+import { requireCouple } from "#utils/guards";
+import { readCursor } from "#utils/paging";
+import { readBody, readIdParam, readQuery } from "#utils/request";
 
-export const capsuleRoutes = new Hono();
+const newCapsuleSchema = capsuleSchema.shape({
+  id: createIdField(),
+  mediaKey: createIdField()
+    .nullable()
+    .when("type", {
+      is: "text",
+      then: (field) => field.oneOf([null], "A letter can’t hold a file."),
+      otherwise: (field) =>
+        field.required("Add the photo or voice note first."),
+    }),
+});
+
+const listQuerySchema = yup.object({
+  seen: createChoiceField(["true", "false"]),
+});
+
+const CURSOR_FIELDS = {
+  openOn: createDateField().required(),
+  id: createIdField().required(),
+};
+
+function respondToCapsuleWrite(c, applyWrite) {
+  const id = readIdParam(c);
+  return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, id));
+}
+
+export const capsuleRoutes = new Hono()
+  .get("/capsules", requireCouple, async (c) => {
+    const seen = readQuery(c, listQuerySchema).seen === "true";
+    const cursor = readCursor(c, CURSOR_FIELDS);
+    return c.json(await listCapsules(c.var.db, c.var.viewer, { seen, cursor }));
+  })
+  .post("/capsules", requireCouple, async (c) => {
+    const input = await readBody(c, newCapsuleSchema);
+    return respondToWrite(c, (tx, viewer) => createCapsule(tx, viewer, input));
+  })
+  .get("/capsules/:id", requireCouple, async (c) => {
+    return c.json(await getCapsule(c.var.db, c.var.viewer, readIdParam(c)));
+  })
+  .post("/capsules/:id/taps", requireCouple, (c) =>
+    respondToCapsuleWrite(c, tapCapsule),
+  )
+  .put("/capsules/:id/seen", requireCouple, (c) =>
+    respondToCapsuleWrite(c, markCapsuleSeen),
+  )
+  .delete("/capsules/:id", requireCouple, removeFilesAfterWrite, (c) =>
+    respondToCapsuleWrite(c, deleteCapsule),
+  );
