@@ -22,3 +22,10 @@ export const reactionSchema = yup.object({
 export const replySchema = yup.object({
   text: createTextField(REPLY_MAX_LENGTH).required(EMPTY_TEXT_MESSAGE),
 });
+
+export const ARCHIVE_SEARCH_MAX_LENGTH = 100;
+
+export const archiveQuerySchema = yup.object({
+  q: createTextField(ARCHIVE_SEARCH_MAX_LENGTH),
+  filter: createChoiceField(["all", "unanswered"]),
+});

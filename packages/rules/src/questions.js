@@ -2,9 +2,11 @@ import * as yup from "yup";
 import {
   createBooleanField,
   createChoiceField,
+  createDateField,
   createIdField,
   createInstantField,
   createIntegerField,
+  createStringField,
   createTextField,
 } from "./fields.js";
 import { TOPICS } from "./topics.js";
@@ -43,4 +45,9 @@ export const newOwnQuestionSchema = ownQuestionSchema.shape({
 
 export const countdownSchema = yup.object({
   meetAt: createInstantField().nullable().defined(),
+});
+
+export const countdownFormSchema = yup.object({
+  date: createDateField().required("Pick a day."),
+  time: createStringField().required("Pick a time."),
 });

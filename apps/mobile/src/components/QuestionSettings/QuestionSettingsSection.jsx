@@ -1,3 +1,25 @@
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Flag from "lucide-react-native/icons/flag";
+import { MoodOptInRow } from "#components/QuestionSettings/MoodOptInRow";
+import { RouteRow } from "#components/Settings/AccountRows";
+import { RowGroup } from "#components/ui/RowGroup";
+
 export function QuestionSettingsSection() {
-  return null;
+  return (
+    <RowGroup title="Questions">
+      <RouteRow
+        route="AvoidedTopics"
+        icon={EyeOff}
+        title="Topics to avoid"
+        subtitle="Only you see your list"
+      />
+      <RouteRow
+        route="Flags"
+        icon={Flag}
+        title="My flags"
+        subtitle="Questions you’ve set aside"
+      />
+      <MoodOptInRow />
+    </RowGroup>
+  );
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@twomorrow/rules";
+import { HOUR_MS, QUESTION_CHANGED_MESSAGE } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import { getDay } from "#api/days/days";
 import { applyRollover, refreshIndicators } from "#api/days/rollover";
@@ -57,9 +57,11 @@ export async function submitAnswer(
     throw createConflictError("answer_locked", message, "text");
   }
   if (questionId && questionId !== day.question.id) {
-    const message =
-      "The question changed while you were writing. Your words are still here.";
-    throw createConflictError("question_changed", message, "text");
+    throw createConflictError(
+      "question_changed",
+      QUESTION_CHANGED_MESSAGE,
+      "text",
+    );
   }
 
   await upsertAnswer(tx, viewer, day, text);

@@ -1,3 +1,17 @@
-export async function exportQuestions() {
-  return {};
+import { presentFlag, queryOwnFlags } from "#api/flags/flags";
+import { getOwnAvoidedTopics } from "#api/preferences/avoidedTopics";
+import { getOwnMood } from "#api/preferences/moods";
+import { listOwnQuestions } from "#api/questions/ownQuestions";
+
+/** These records are private to the viewer, so the partner's are never included. */
+export async function exportQuestions(db, viewer) {
+  const flagRows = await queryOwnFlags(db, viewer);
+  const topics = await getOwnAvoidedTopics(db, viewer);
+  const mood = await getOwnMood(db, viewer);
+  return {
+    ownQuestions: await listOwnQuestions(db, viewer),
+    flags: flagRows.map((row) => presentFlag(viewer, row)),
+    avoidedTopics: topics.map((topic) => ({ topic })),
+    moods: mood ? [mood] : [],
+  };
 }

@@ -1,11 +1,6 @@
 import { addDays } from "@twomorrow/rules";
 import sql from "sql-template-tag";
-import {
-  buildDaySource,
-  DAY_COLUMNS,
-  getDay,
-  presentDay,
-} from "#api/days/days";
+import { buildDaySource, DAY_COLUMNS, presentDay } from "#api/days/days";
 import { ensureRollover } from "#api/days/rollover";
 import { buildUnseenNudgeQuery } from "#api/nudges/nudges";
 import {
@@ -16,18 +11,11 @@ import { getAnswerDeadline } from "#utils/coupleDay";
 import { nameStatement } from "#utils/database";
 import { getUtcOffsetMinutes } from "#utils/timeZones";
 
-/** Yesterday's day with its deadline, while the viewer can still answer it on time. */
-async function findOpenPreviousDay(db, viewer) {
-  const { couple, user, partner, now } = viewer;
+/** Yesterday's date and deadline, or null once the viewer can no longer answer it on time. */
+function findOnTimeYesterday({ couple, user, partner, now }) {
   const date = addDays(couple.currentDay, -1);
   const deadline = getAnswerDeadline(date, user.tz, partner.tz);
-  if (now >= deadline) return null;
-
-  const day = await db.queryRow(sql`
-    SELECT id FROM days
-    WHERE couple_id = ${couple.id} AND date = ${date}
-      AND NOT EXISTS (SELECT FROM answers WHERE day_id = days.id AND user_id = ${user.id})`);
-  return day ? { ...(await getDay(db, viewer, day.id)), deadline } : null;
+  return now < deadline ? { date, deadline } : null;
 }
 
 /** Null while both partners' clocks show the same time. */
@@ -42,7 +30,8 @@ function getPartnerUtcOffsetMinutes({ now, user, partner }) {
 export async function getToday(db, requestViewer) {
   const viewer = await ensureRollover(db, requestViewer);
   const { couple } = viewer;
-  const row = await db.queryRow(
+  const yesterday = findOnTimeYesterday(viewer);
+  const [row, yesterdayRow] = await db.query(
     nameStatement(
       "today",
       sql`
@@ -50,7 +39,9 @@ export async function getToday(db, requestViewer) {
           ${buildTodayPhotosQuery(viewer)} AS photos,
           ${buildUnseenNudgeQuery(viewer)} AS nudge
         FROM ${buildDaySource(viewer)}
-        WHERE days.couple_id = ${couple.id} AND days.date = ${couple.currentDay}`,
+        WHERE days.couple_id = ${couple.id}
+          AND days.date BETWEEN ${yesterday?.date ?? couple.currentDay} AND ${couple.currentDay}
+        ORDER BY days.date DESC`,
     ),
   );
   return {
@@ -60,7 +51,10 @@ export async function getToday(db, requestViewer) {
     meetAt: couple.meetAt > viewer.now ? couple.meetAt : null,
     rolloverAt: couple.rolloverAt,
     partnerUtcOffsetMinutes: getPartnerUtcOffsetMinutes(viewer),
-    previousDay: await findOpenPreviousDay(db, viewer),
+    previousDay:
+      yesterdayRow?.ownText === null
+        ? { ...presentDay(viewer, yesterdayRow), deadline: yesterday.deadline }
+        : null,
     photos: presentTodayPhotos(viewer, row.photos),
     nudge: row.nudge,
   };
