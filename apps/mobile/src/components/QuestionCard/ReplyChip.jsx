@@ -1,0 +1,60 @@
+import { REPLY_MAX_LENGTH, replySchema } from "@twomorrow/rules";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import { useState } from "react";
+import { DraftTextForm } from "#components/QuestionCard/DraftTextForm";
+import { Button } from "#components/ui/Button";
+import { Chip } from "#components/ui/Chip";
+import { Sheet } from "#components/ui/Sheet";
+import { Text } from "#components/ui/Text";
+import { useCouple } from "#hooks/useCouple";
+import { useDayWrites } from "#hooks/useDayWrites";
+
+export function ReplyChip({ day }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { partner } = useCouple();
+  const { sendReply, removeReply } = useDayWrites(day);
+  const closeSheet = () => setIsOpen(false);
+
+  function handleRemove() {
+    removeReply();
+    closeSheet();
+  }
+
+  return (
+    <>
+      <Chip
+        icon={MessageCircle}
+        label="Reply"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title={`Reply to ${partner.name}`}
+        onClose={closeSheet}
+      >
+        <Text variant="caption" numberOfLines={3}>
+          “{day.partnerAnswer.text}”
+        </Text>
+        <DraftTextForm
+          draftKey={`reply:${day.id}`}
+          schema={replySchema}
+          savedText={day.myReply}
+          label="Your reply"
+          limit={REPLY_MAX_LENGTH}
+          autoFocus
+          submitLabel="Send reply"
+          onSubmit={sendReply}
+          onDone={closeSheet}
+        />
+        {day.myReply && (
+          <Button
+            label="Remove reply"
+            variant="ghost"
+            small
+            onPress={handleRemove}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}

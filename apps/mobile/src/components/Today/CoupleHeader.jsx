@@ -1,0 +1,46 @@
+import { getCoupleStatus, isHugging } from "@twomorrow/rules";
+import Flame from "lucide-react-native/icons/flame";
+import { useWindowDimensions, View } from "react-native";
+import { CoupleAvatars } from "#components/Avatar/CoupleAvatars";
+import { Countdown } from "#components/Today/Countdown";
+import { HarmonyChip } from "#components/Today/HarmonyChip";
+import { Card } from "#components/ui/Card";
+import { Chip } from "#components/ui/Chip";
+import { Text } from "#components/ui/Text";
+import { useCouple } from "#hooks/useCouple";
+import { useMe } from "#hooks/useMe";
+import { useTw } from "#hooks/useTw";
+import { formatCount } from "#utils/format";
+
+const NARROW_WINDOW_WIDTH = 375;
+
+export function CoupleHeader({ today }) {
+  const tw = useTw();
+  const { avatar } = useMe();
+  const { partner } = useCouple();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const hugging = isHugging(today);
+  return (
+    <Card className="flex-row gap-2 py-0 pl-2 pr-2">
+      <View style={tw("self-end")}>
+        <CoupleAvatars
+          left={avatar}
+          right={partner.avatar}
+          hugging={hugging}
+          height={isNarrow ? 76 : 98}
+          label={`You and ${partner.name}${hugging ? ", hugging" : ""}`}
+        />
+      </View>
+      <View style={tw("flex-1 pt-3.5")}>
+        <Text variant="subheading" role="heading">
+          {getCoupleStatus(today)}
+        </Text>
+        <View style={tw("mt-1 flex-row flex-wrap gap-1.5")}>
+          <Chip icon={Flame} label={formatCount(today.streak, "day")} />
+          <HarmonyChip harmony={today.harmony} />
+        </View>
+        <Countdown meetAt={today.meetAt} />
+      </View>
+    </Card>
+  );
+}
