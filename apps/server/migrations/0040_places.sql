@@ -10,10 +10,12 @@ CREATE TABLE places (
   region_code text NOT NULL
 );
 
--- One row per distinct spelling of a town. magnitude is the digit count of weight.
+-- One row per distinct spelling of a town. weight is the population, divided by 100 for an
+-- alternate name, and magnitude is the digit count of weight.
 CREATE TABLE place_names (
   place_id integer NOT NULL,
   weight integer NOT NULL,
   magnitude smallint NOT NULL,
+  is_primary boolean NOT NULL,
   search_key text COLLATE "C" NOT NULL
 );
