@@ -30,7 +30,7 @@ export function buildTodoDeletion(todo) {
 
 export function buildTodoRestoration(todo) {
   const url = `/todos/${todo.id}/restore`;
-  return buildWrite(todo, { deleted: false }, { method: "POST", url });
+  return buildWrite(todo, { deleted: undefined }, { method: "POST", url });
 }
 
 function applyWrite(cachedTodo, { meta, writtenAt }) {
@@ -58,6 +58,6 @@ export function applyTodoWrites(todos, writes) {
     todosById.set(id, applyWrite(todosById.get(id), write));
   }
   return [...todosById.values()]
-    .flatMap(({ deleted, ...todo }) => (deleted ? [] : [todo]))
+    .filter((todo) => !todo.deleted)
     .sort(compareTodos);
 }

@@ -1,3 +1,63 @@
+import ListChecks from "lucide-react-native/icons/list-checks";
+import { useState } from "react";
+import { View } from "react-native";
+import { TodoComposer } from "#components/Todos/TodoComposer";
+import { TodoEditor } from "#components/Todos/TodoEditor";
+import { TodoRow } from "#components/Todos/TodoRow";
+import { EmptyState } from "#components/ui/EmptyState";
+import { PagedList } from "#components/ui/PagedList";
+import { Text } from "#components/ui/Text";
+import { useTodos } from "#hooks/useTodos";
+import { useTw } from "#hooks/useTw";
+
+function DoneHeading({ isEverythingDone }) {
+  return (
+    <>
+      {isEverythingDone && (
+        <Text className="py-4 text-center text-muted">
+          All done. Put your feet up.
+        </Text>
+      )}
+      <Text variant="label" role="heading" className="mb-2 mt-3">
+        Done
+      </Text>
+    </>
+  );
+}
+
 export function TodosPane() {
-  return null;
+  const tw = useTw();
+  const { query, todos } = useTodos();
+  const [editedTodo, setEditedTodo] = useState(null);
+  const firstDoneIndex = todos.findIndex((todo) => todo.done);
+
+  return (
+    <View style={tw("flex-1")}>
+      <TodoComposer />
+      <PagedList
+        query={query}
+        items={todos}
+        className="gap-2"
+        keyboardDismissMode="on-drag"
+        renderItem={({ item, index }) => (
+          <>
+            {index === firstDoneIndex && (
+              <DoneHeading isEverythingDone={index === 0} />
+            )}
+            <TodoRow todo={item} onEdit={setEditedTodo} />
+          </>
+        )}
+        empty={
+          <EmptyState
+            icon={ListChecks}
+            title="One list for you both"
+            message="Add the first thing above. It works even with no signal."
+          />
+        }
+      />
+      {editedTodo && (
+        <TodoEditor todo={editedTodo} onClose={() => setEditedTodo(null)} />
+      )}
+    </View>
+  );
 }
