@@ -1,3 +1,20 @@
+import { StickerArt } from "#components/Stickers/StickerArt";
+import { Celebration } from "#components/ui/Celebration";
+import { useUnseenSticker } from "#hooks/useStickers";
+import { STICKER_DESIGNS } from "./stickerDesigns.js";
+
 export function StickerCelebration() {
-  return null;
+  const { sticker, markSeen } = useUnseenSticker();
+  if (!sticker) return null;
+  const { title, message } = STICKER_DESIGNS[sticker.code];
+  return (
+    <Celebration
+      visible
+      title={title}
+      message={`${message} This sticker is now in your album.`}
+      onClose={markSeen}
+    >
+      <StickerArt sticker={sticker} size={260} />
+    </Celebration>
+  );
 }

@@ -1,0 +1,38 @@
+import { View } from "react-native";
+import Svg, { G, Path } from "react-native-svg";
+import { Ribbon } from "#components/Stickers/art/ornaments";
+import { useThemeColors } from "#hooks/useThemeColors";
+import { buildUnearnedPalette, EARNED_PALETTE } from "./art/palette.js";
+import { STICKER_DESIGNS } from "./stickerDesigns.js";
+
+export function StickerArt({ sticker, size }) {
+  const colors = useThemeColors();
+  const palette = sticker.earnedOn
+    ? EARNED_PALETTE
+    : buildUnearnedPalette(colors);
+  const { art, ribbon } = STICKER_DESIGNS[sticker.code];
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="-61 -61 122 122">
+        <G transform={`rotate(${art.angle})`} strokeLinejoin="round">
+          <Path
+            d={art.outline}
+            fill="none"
+            stroke={palette.edge}
+            strokeWidth={11}
+            transform="translate(0 1)"
+          />
+          <Path
+            d={art.outline}
+            fill="none"
+            stroke={palette.paper}
+            strokeWidth={8}
+          />
+          <Path d={art.outline} fill={palette[art.background]} />
+          <art.Scene palette={palette} />
+          <Ribbon palette={palette} {...ribbon} />
+        </G>
+      </Svg>
+    </View>
+  );
+}

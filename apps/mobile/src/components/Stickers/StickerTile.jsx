@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { StickerArt } from "#components/Stickers/StickerArt";
+import { Dialog } from "#components/ui/Dialog";
+import { Text } from "#components/ui/Text";
+import { Touchable } from "#components/ui/Touchable";
+import { useTw } from "#hooks/useTw";
+import { formatDate } from "#utils/format";
+import { STICKER_DESIGNS } from "./stickerDesigns.js";
+
+export function StickerTile({ sticker }) {
+  const tw = useTw();
+  const [isOpen, setIsOpen] = useState(false);
+  const { title, message, describeRemaining } = STICKER_DESIGNS[sticker.code];
+  const status = sticker.earnedOn
+    ? formatDate(sticker.earnedOn)
+    : `${sticker.progress} of ${sticker.target}`;
+  return (
+    <>
+      <Touchable
+        aria-label={`${title}, ${status}`}
+        className="w-28 items-center"
+        onPress={() => setIsOpen(true)}
+      >
+        <StickerArt sticker={sticker} size={104} />
+        <Text
+          className={[
+            "mt-1 text-center font-bold text-caption",
+            !sticker.earnedOn && "text-muted",
+          ]}
+        >
+          {title}
+        </Text>
+        <Text variant="caption" className="text-center text-label">
+          {status}
+        </Text>
+      </Touchable>
+      <Dialog visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        <View style={tw("items-center gap-2 pb-2")}>
+          <StickerArt sticker={sticker} size={220} />
+          <Text className="text-center">
+            {sticker.earnedOn
+              ? message
+              : `${describeRemaining(sticker.target - sticker.progress)} and it’s yours.`}
+          </Text>
+          <Text variant="caption">{status}</Text>
+        </View>
+      </Dialog>
+    </>
+  );
+}
