@@ -1,3 +1,27 @@
-export default function ConnectScreen() {
-  return null;
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { CapsulesCard } from "#components/Capsules/CapsulesCard";
+import { QuizCard } from "#components/Quiz/QuizCard";
+import { RoundCard } from "#components/Rounds/RoundCard";
+import { Card } from "#components/ui/Card";
+import { ListRow } from "#components/ui/ListRow";
+import { Screen } from "#components/ui/Screen";
+import { useCurrentRound } from "#hooks/useRounds";
+
+export default function ConnectScreen({ navigation }) {
+  const roundQuery = useCurrentRound();
+  return (
+    <Screen title="Connect" refreshing={roundQuery.isRefetching}>
+      <RoundCard query={roundQuery} />
+      <CapsulesCard />
+      <QuizCard />
+      <Card>
+        <ListRow
+          icon={Sparkles}
+          title="Extras"
+          subtitle="Stickers, your film and the widget"
+          onPress={() => navigation.navigate("Extras")}
+        />
+      </Card>
+    </Screen>
+  );
 }

@@ -1,0 +1,28 @@
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import { FilmCard } from "#components/Film/FilmCard";
+import { StickerAlbum } from "#components/Stickers/StickerAlbum";
+import { Card } from "#components/ui/Card";
+import { ListRow } from "#components/ui/ListRow";
+import { QueryBoundary } from "#components/ui/QueryBoundary";
+import { Screen } from "#components/ui/Screen";
+import { useStickers } from "#hooks/useStickers";
+
+export default function ExtrasScreen({ navigation }) {
+  const stickerQuery = useStickers();
+  return (
+    <Screen title="Extras" back refreshing={stickerQuery.isRefetching}>
+      <QueryBoundary query={stickerQuery}>
+        {({ stickers }) => <StickerAlbum stickers={stickers} />}
+      </QueryBoundary>
+      <FilmCard />
+      <Card>
+        <ListRow
+          icon={LayoutGrid}
+          title="Home screen widget"
+          subtitle="Send “thinking of you” in one tap"
+          onPress={() => navigation.navigate("WidgetGuide")}
+        />
+      </Card>
+    </Screen>
+  );
+}

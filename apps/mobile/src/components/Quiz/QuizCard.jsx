@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import Radar from "lucide-react-native/icons/radar";
+import { Card } from "#components/ui/Card";
+import { ListRow } from "#components/ui/ListRow";
+import { useCouple } from "#hooks/useCouple";
+import { useLocalDate } from "#hooks/useNow";
+import { useQuiz } from "#hooks/useQuiz";
+import { formatDayMonth } from "#utils/format";
+
+function describeProgress(quiz, partnerName, today) {
+  if (!quiz) return "The two of you, in words and on a map";
+  if (quiz.state === "finished")
+    return `Retake from ${formatDayMonth(quiz.retakeOn, today)}`;
+  if (quiz.state === "waiting") return "Your part is done";
+  const answerCount = Object.keys(quiz.myAnswers).length;
+  if (answerCount > 0)
+    return `${answerCount} of ${quiz.statements.length} answered`;
+  return quiz.partnerSubmitted
+    ? `${partnerName} has finished. Your turn.`
+    : "Five minutes each, ready when you are";
+}
+
+export function QuizCard() {
+  const navigation = useNavigation();
+  const { partner } = useCouple();
+  const today = useLocalDate();
+  const { data: quiz } = useQuiz();
+  return (
+    <Card>
+      <ListRow
+        icon={Radar}
+        title="Your quiz"
+        subtitle={describeProgress(quiz, partner.name, today)}
+        onPress={() => navigation.navigate("Quiz")}
+      />
+    </Card>
+  );
+}

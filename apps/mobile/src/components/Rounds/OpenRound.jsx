@@ -1,0 +1,61 @@
+import { View } from "react-native";
+import { AvatarBadge } from "#components/Avatar/AvatarBadge";
+import { Button } from "#components/ui/Button";
+import { Text } from "#components/ui/Text";
+import { useCouple } from "#hooks/useCouple";
+import { useRoundMutations } from "#hooks/useRounds";
+import { useTw } from "#hooks/useTw";
+import { playSelectionHaptic } from "#utils/haptics";
+import { describeOpenRound, getResponseLabel } from "./roundTexts.js";
+
+export function OpenRound({ round }) {
+  const tw = useTw();
+  const { partner } = useCouple();
+  const { responseMutation, skipMutation } = useRoundMutations(round);
+  const isBusy = responseMutation.isPending || skipMutation.isPending;
+  const selectedResponse = responseMutation.isPending
+    ? responseMutation.variables.response
+    : round.myResponse;
+
+  function submitResponse(response) {
+    if (isBusy) return;
+    playSelectionHaptic();
+    responseMutation.mutate({ response });
+  }
+
+  return (
+    <>
+      <View
+        role="radiogroup"
+        aria-label="Your answer"
+        style={tw("flex-row gap-3")}
+      >
+        {[true, false].map((response) => (
+          <Button
+            key={String(response)}
+            role="radio"
+            aria-checked={response === selectedResponse}
+            label={getResponseLabel(response)}
+            variant={response === selectedResponse ? "primary" : "soft"}
+            className="flex-1 px-2"
+            onPress={() => submitResponse(response)}
+          />
+        ))}
+      </View>
+      <View style={tw("-mb-1 flex-row items-center gap-2.5")}>
+        <AvatarBadge avatar={partner.avatar} />
+        <Text variant="caption" aria-live="polite" className="flex-1">
+          {describeOpenRound(round, partner.name)}
+        </Text>
+        <Button
+          label="Skip"
+          variant="ghost"
+          small
+          className="-mr-2 px-2"
+          disabled={skipMutation.isPending}
+          onPress={() => skipMutation.mutate()}
+        />
+      </View>
+    </>
+  );
+}

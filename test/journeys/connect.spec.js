@@ -1,0 +1,152 @@
+import { buildQuizAnswers, takeQuiz } from "@twomorrow/dev/demo/games";
+import { DAY_MS } from "@twomorrow/rules";
+import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import { answerToday } from "@twomorrow/test/server";
+
+const ALEX_LEVELS = { adventure: 5, openness: 4, planning: 5, romance: 2 };
+const SAM_LEVELS = { adventure: 5, openness: 5, planning: 2, directness: 2 };
+
+function pressButton({ page }, name) {
+  return page.getByRole("button", { name }).click();
+}
+
+async function openFromConnect(phone, rowName) {
+  await phone.openTab("Connect");
+  await pressButton(phone, rowName);
+}
+
+test("a round is revealed on both phones once both have tapped", async ({
+  alex,
+  sam,
+}) => {
+  await alex.openTab("Connect");
+  await sam.openTab("Connect");
+
+  await sam.page.getByRole("radio", { name: "I have", exact: true }).click();
+  await expect(
+    alex.page.getByText("Sam has tapped. Yours reveals both."),
+  ).toBeVisible();
+  await checkScreen(alex.page, "connect");
+
+  await alex.page.getByRole("radio", { name: "I haven’t" }).click();
+  await expect(
+    alex.page.getByLabel("Sam: I have", { exact: true }),
+  ).toBeVisible();
+  await expect(sam.page.getByLabel("Alex: I haven’t")).toBeVisible();
+  await checkScreen(alex.page, "round-reveal");
+
+  await pressButton(alex, "Next round");
+  await expect(
+    alex.page.getByText("Revealed once you’ve both tapped."),
+  ).toBeVisible();
+  await pressButton(alex, "Past rounds");
+  await expect(
+    alex.page.getByRole("group", { name: "You: I haven’t" }),
+  ).toBeVisible();
+  await checkScreen(alex.page, "round-history");
+});
+
+test("the quiz resumes where it stopped and opens once both have finished", async ({
+  couple,
+  openPhone,
+}) => {
+  const answers = Object.fromEntries(
+    Object.entries(buildQuizAnswers(ALEX_LEVELS)).slice(0, -1),
+  );
+  await couple.alex.put("/quiz/answers", { answers });
+  const alex = await openPhone(couple.alex);
+  await openFromConnect(alex, "Your quiz");
+  await checkScreen(alex.page, "quiz-intro");
+
+  await pressButton(alex, "Continue the quiz");
+  await expect(
+    alex.page.getByRole("heading", { name: "30 of 30" }),
+  ).toBeVisible();
+  await checkScreen(alex.page, "quiz-statement");
+  await alex.page.getByRole("radio", { name: "Very much me" }).click();
+  await pressButton(alex, "Finish");
+  await expect(alex.page.getByText("once Sam has finished")).toBeVisible();
+
+  await takeQuiz(couple.sam, SAM_LEVELS);
+
+  await expect(
+    alex.page.getByRole("heading", { name: "Open-hearted explorers" }),
+  ).toBeVisible();
+  await checkScreen(alex.page, "quiz-result");
+});
+
+test("acceptance 11: a quiz taken 30 days ago shows its retake date", async ({
+  server,
+  couple,
+  openPhone,
+}) => {
+  await takeQuiz(couple.alex, ALEX_LEVELS);
+  await takeQuiz(couple.sam, SAM_LEVELS);
+  server.clock.advanceBy(30 * DAY_MS);
+  const alex = await openPhone(couple.alex);
+
+  await openFromConnect(alex, "Your quiz");
+
+  await expect(
+    alex.page.getByText("Retake from 8 September 2027"),
+  ).toBeVisible();
+  await expect(alex.page.getByRole("button", { name: "the quiz" })).toHaveCount(
+    0,
+  );
+});
+
+test("the quiz history shows the change per trait after a retake", async ({
+  server,
+  couple,
+  openPhone,
+}) => {
+  await takeQuiz(couple.alex, ALEX_LEVELS);
+  await takeQuiz(couple.sam, SAM_LEVELS);
+  for (const dayCount of [100, 82]) {
+    server.clock.advanceBy(dayCount * DAY_MS);
+    await answerToday(couple.alex, couple.sam);
+  }
+  await takeQuiz(couple.alex, { ...ALEX_LEVELS, planning: 4 });
+  await takeQuiz(couple.sam, { ...SAM_LEVELS, planning: 3 });
+  const alex = await openPhone(couple.alex);
+
+  await openFromConnect(alex, "Your quiz");
+  await pressButton(alex, "Quiz history");
+
+  await expect(
+    alex.page.getByRole("group", {
+      name: "Planning: You 75 (−25), Sam 50 (+25)",
+    }),
+  ).toBeVisible();
+  await checkScreen(alex.page, "quiz-history");
+});
+
+test("a seventh day is celebrated once and kept in the album", async ({
+  server,
+  couple,
+  openPhone,
+}) => {
+  for (let index = 0; index < 6; index += 1) {
+    await answerToday(couple.alex, couple.sam);
+    server.clock.advanceBy(DAY_MS);
+  }
+  const alex = await openPhone(couple.alex);
+
+  await answerToday(couple.alex, couple.sam);
+  await expect(
+    alex.page.getByRole("heading", { name: "First spark" }),
+  ).toBeVisible();
+  await checkScreen(alex.page, "sticker-celebration");
+  await pressButton(alex, "Lovely");
+  await alex.restart();
+
+  await openFromConnect(alex, "Extras");
+  await expect(
+    alex.page.getByLabel("First spark, 16 March 2027"),
+  ).toBeVisible();
+  await expect(alex.page.getByText("23 more days in a row")).toBeVisible();
+  await expect(alex.page.getByRole("button", { name: "Lovely" })).toHaveCount(
+    0,
+  );
+  await checkScreen(alex.page, "extras");
+});
