@@ -1,8 +1,9 @@
 import { isAllDay } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import { alignSchedule, buildScheduleColumns } from "#api/events/schedules";
-import { createConflictError, createInputError } from "#utils/errors";
+import { createConflictError } from "#utils/errors";
 import { publishToCouple } from "#utils/events";
+import { assertCoupleMember } from "#utils/members";
 import {
   deleteRecord,
   getRecord,
@@ -39,9 +40,7 @@ export function selectAllEventRows(db, viewer) {
 }
 
 function buildDetailColumns(viewer, { title, note, ownerId, busy }) {
-  if (ownerId && ![viewer.user.id, viewer.partner.id].includes(ownerId)) {
-    throw createInputError("Choose one of you, or both.", "ownerId");
-  }
+  assertCoupleMember(viewer, ownerId, "ownerId");
   const { seal } = viewer.sealer;
   return { title: seal(title), note: seal(note), ownerId, busy };
 }
