@@ -14,6 +14,7 @@ import {
   buildScheduleColumns,
   expandSchedule,
 } from "#api/events/schedules";
+import { ApiError } from "#utils/errors";
 
 const TIME_ZONES = [
   "Europe/Rome",
@@ -122,5 +123,53 @@ test("a daily routine keeps its clock time on every day of a year, in any zone",
       );
     }),
     { numRuns: 30 },
+  );
+});
+
+test("any rule is either refused when written or readable in every range", () => {
+  const parts = fc.subarray(
+    [
+      "INTERVAL=999",
+      "INTERVAL=7",
+      "COUNT=40",
+      "UNTIL=20400101T000000Z",
+      "WKST=SU",
+      "BYDAY=+1MO,-53FR",
+      "BYDAY=SA,SU",
+      "BYMONTHDAY=-31,30",
+      "BYMONTH=2",
+      "BYWEEKNO=53,-1",
+      "BYYEARDAY=366,-1",
+      "BYSETPOS=-366,2",
+    ],
+    { maxLength: 4 },
+  );
+  fc.assert(
+    fc.property(
+      routines,
+      parts,
+      dates,
+      dates,
+      ({ frequency }, otherParts, start, from) => {
+        const rrule = [`FREQ=${frequency}`, ...otherParts].join(";");
+        let schedule;
+        try {
+          ({ schedule } = buildScheduleColumns({
+            start,
+            end: start,
+            tz: "UTC",
+            rrule,
+          }));
+        } catch (error) {
+          expect(error).toBeInstanceOf(ApiError);
+          return;
+        }
+
+        expect(
+          expandSchedule(schedule, from, addDays(from, 400)).length,
+        ).toBeLessThanOrEqual(401);
+      },
+    ),
+    { numRuns: 500 },
   );
 });

@@ -45,7 +45,8 @@ function createEventTimeField() {
   });
 }
 
-function getEndError(start, end) {
+/** Returns the message that says why `end` does not fit `start`, or null when it does. */
+export function getEndError(start, end) {
   if ((start === undefined) !== (end === undefined)) {
     return "Give both a start and an end.";
   }

@@ -78,7 +78,10 @@ export async function listOccurrences(db, viewer, range) {
   const events = new Map();
 
   function presentOccurrence({ row, date, start, end }) {
-    if (!events.has(row.id)) events.set(row.id, presentEvent(viewer, row));
+    if (!events.has(row.id)) {
+      const { skippedDates } = row;
+      events.set(row.id, { ...presentEvent(viewer, row), skippedDates });
+    }
     const { title, allDay, ownerId } = events.get(row.id);
     return { eventId: row.id, date, start, end, allDay, title, ownerId };
   }

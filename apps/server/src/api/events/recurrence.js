@@ -32,8 +32,8 @@ function formatRuleDate({ epochMilliseconds }) {
   return new Date(epochMilliseconds).toISOString().slice(0, 10);
 }
 
-/** The library throws when a search passes its iteration limits. */
-function runBoundedSearch(search) {
+/** The library throws on an invalid rule, and when a search passes its iteration limits. */
+function runRuleSearch(search) {
   try {
     return search();
   } catch {
@@ -53,7 +53,7 @@ export function listRuleDates(rrule, startDate, from, to) {
 
 /** The first date on or after `startDate` that fits the pattern of `rrule`, ignoring its end. */
 export function findFirstRuleDate(rrule, startDate) {
-  const first = runBoundedSearch(() =>
+  const first = runRuleSearch(() =>
     createRule(setRuleEnd(rrule, LAST_SUPPORTED_DATE), startDate).next(
       new Date(startDate),
       true,
@@ -87,7 +87,7 @@ function convertUntilToDate(until, schedule) {
 
 function convertCountToDate(parts, startDate) {
   const rrule = formatRuleParts({ ...parts, UNTIL: null });
-  const dates = runBoundedSearch(() =>
+  const dates = runRuleSearch(() =>
     listRuleDates(rrule, startDate, startDate, LAST_SUPPORTED_DATE),
   );
   return dates.slice(0, Number(parts.COUNT)).at(-1);
@@ -96,11 +96,15 @@ function convertCountToDate(parts, startDate) {
 /** Rewrites COUNT and UNTIL as a last local date, so that no read counts from the first occurrence. */
 export function resolveRule(schedule) {
   const parts = removeTimeParts(schedule.rrule, schedule.start);
+  const startDate = schedule.start.slice(0, 10);
   const [lastDate] = [
     parts.UNTIL && convertUntilToDate(parts.UNTIL, schedule),
-    parts.COUNT && convertCountToDate(parts, schedule.start.slice(0, 10)),
+    parts.COUNT && convertCountToDate(parts, startDate),
   ]
     .filter(Boolean)
     .sort();
-  return setRuleEnd(formatRuleParts(parts), lastDate);
+  const rrule = setRuleEnd(formatRuleParts(parts), lastDate);
+  // A stored rule that the library rejects would fail every later read.
+  runRuleSearch(() => listRuleDates(rrule, startDate, startDate, startDate));
+  return rrule;
 }

@@ -38,5 +38,7 @@ export function getComponentName(source) {
 /** Throws when `source` is malformed or has no END line. */
 export function parseComponent(source) {
   const endLine = new RegExp(`(?<=^END:${getComponentName(source)})$`, "im");
-  return new ICAL.Component(ICAL.parse(source.split(endLine, 1)[0]));
+  const [text] = source.split(endLine, 1);
+  // ical.js reads a rule's trailing semicolon as one more part.
+  return new ICAL.Component(ICAL.parse(text.replace(/^(RRULE:.*);$/gim, "$1")));
 }
