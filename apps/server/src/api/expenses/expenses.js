@@ -1,0 +1,58 @@
+import { EXPENSE_LIMIT_MESSAGE, MAX_EXPENSE_COUNT } from "@twomorrow/rules";
+import sql from "sql-template-tag";
+import { presentExpense } from "#api/memories/presentMemories";
+import { createConflictError, createInputError } from "#utils/errors";
+import { publishToCouple } from "#utils/events";
+import {
+  deleteRecord,
+  getRecord,
+  insertRecord,
+  updateRecord,
+} from "#utils/records";
+
+function buildColumns({ user, partner, sealer }, input) {
+  if (input.payerId && ![user.id, partner.id].includes(input.payerId)) {
+    throw createInputError("Choose which of you paid.", "payerId");
+  }
+  return { ...input, name: sealer.seal(input.name) };
+}
+
+/** Follows every expense write. Throwing here rolls that write back. */
+async function registerExpenseChange(tx, viewer, memoryId) {
+  const memory = await tx.queryRow(sql`
+    UPDATE memories SET expenses_version = expenses_version + 1,
+      expense_count = (SELECT count(*) FROM expenses WHERE memory_id = memories.id)
+    WHERE id = ${memoryId}
+    RETURNING settled, expense_count`);
+  if (memory.settled) {
+    const message = "These expenses are settled, so they can’t be changed.";
+    throw createConflictError("expenses_settled", message);
+  }
+  if (memory.expenseCount > MAX_EXPENSE_COUNT) {
+    throw createConflictError("expense_limit", EXPENSE_LIMIT_MESSAGE);
+  }
+  await publishToCouple(tx, viewer, { id: memoryId, resources: ["memories"] });
+}
+
+export async function createExpense(tx, viewer, memoryId, input) {
+  await getRecord(tx, viewer, "memories", memoryId);
+  const columns = { ...buildColumns(viewer, input), memoryId };
+  const row = await insertRecord(tx, viewer, "expenses", columns);
+  if (row.memoryId !== memoryId) {
+    throw createConflictError("id_in_use", "id names another expense.", "id");
+  }
+  await registerExpenseChange(tx, viewer, memoryId);
+  return presentExpense(viewer, row);
+}
+
+export async function updateExpense(tx, viewer, id, changes) {
+  const columns = buildColumns(viewer, changes);
+  const row = await updateRecord(tx, viewer, "expenses", id, columns);
+  await registerExpenseChange(tx, viewer, row.memoryId);
+  return presentExpense(viewer, row);
+}
+
+export async function deleteExpense(tx, viewer, id) {
+  const row = await deleteRecord(tx, viewer, "expenses", id);
+  await registerExpenseChange(tx, viewer, row.memoryId);
+}

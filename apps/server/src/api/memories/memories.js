@@ -1,0 +1,77 @@
+import sql from "sql-template-tag";
+import { attachMedia } from "#api/media/media";
+import { getMemory } from "#api/memories/presentMemories";
+import { keepReplacedText } from "#api/memories/replacedTexts";
+import { awardStickers } from "#api/stickers/stickers";
+import { publishToCouple } from "#utils/events";
+import { mergeFieldChanges } from "#utils/fieldVersions";
+import { getRecord, insertRecord, updateRecord } from "#utils/records";
+
+export function publishMemoryChange(tx, viewer, id) {
+  return publishToCouple(tx, viewer, { id, resources: ["memories", "film"] });
+}
+
+function buildPlace({ placeName, lat = null, lng = null }) {
+  if (placeName === undefined) return undefined;
+  return placeName ? { placeName, lat, lng } : null;
+}
+
+/** A queued write may name a trip that was deleted meanwhile; it then links to none. */
+async function resolveTripId(tx, viewer, tripId) {
+  if (!tripId) return tripId;
+  const trip = await tx.queryRow(
+    sql`SELECT id FROM trips WHERE id = ${tripId} AND couple_id = ${viewer.couple.id}`,
+  );
+  return trip?.id ?? null;
+}
+
+async function writeFields(tx, viewer, row, input) {
+  const { seal } = viewer.sealer;
+  const columns = {
+    date: input.date,
+    title: seal(input.title),
+    text: seal(input.text),
+    place: seal(buildPlace(input)),
+    tripId: await resolveTripId(tx, viewer, input.tripId),
+    voiceKey: input.voiceKey,
+    coverId: input.coverId,
+    attachmentOrder: input.attachmentOrder,
+  };
+  const { acceptedChanges } = mergeFieldChanges(
+    row.fieldVersions,
+    columns,
+    viewer,
+  );
+  // A recording that lost to a later edit stays unattached, so the sweep removes it.
+  if (acceptedChanges.voiceKey && acceptedChanges.voiceKey !== row.voiceKey) {
+    await attachMedia(tx, viewer, input.voiceKey, {
+      kinds: ["audio"],
+      field: "voiceKey",
+    });
+  }
+  if (input.text !== undefined) {
+    const isAccepted = "text" in acceptedChanges;
+    await keepReplacedText(tx, viewer, row, { ...input, isAccepted });
+  }
+  await updateRecord(tx, viewer, "memories", row.id, acceptedChanges);
+  await publishMemoryChange(tx, viewer, row.id);
+}
+
+export async function createMemory(tx, viewer, input) {
+  const { id, date } = input;
+  const row = await insertRecord(tx, viewer, "memories", { id, date });
+  const isNew = row.title === null;
+  if (isNew) {
+    // Versions at the epoch name each field's author, for account deletion, and lose to any edit.
+    await writeFields(tx, { ...viewer, writtenAt: new Date(0) }, row, input);
+    await awardStickers(tx, viewer);
+  }
+  return getMemory(tx, viewer, row.id);
+}
+
+/** A deleted memory accepts late edits and stays deleted, so that restoring it loses nothing. */
+export async function updateMemory(tx, viewer, id, changes) {
+  const row = await getRecord(tx, viewer, "memories", id);
+  await writeFields(tx, viewer, row, changes);
+  return getMemory(tx, viewer, id);
+}

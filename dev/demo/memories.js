@@ -1,0 +1,106 @@
+const ROME = { placeName: "Rome", lat: 41.892, lng: 12.511 };
+const BRACCIANO = { placeName: "Bracciano", lat: 42.103, lng: 12.176 };
+const LAKE_TRIP = "A weekend by the lake";
+const NORTH_TRIP = "Our slow week north";
+
+/** An expense is `[payer, name, amountCents]`, in euros. */
+export const DEMO_MEMORIES = [
+  {
+    daysAgo: 41,
+    author: "maya",
+    title: "Pancakes for dinner",
+    text: "Neither of us had shopped. Theo flipped one onto the fridge and we ate it anyway.",
+    place: { placeName: "Our kitchen" },
+    scenes: ["coffee"],
+  },
+  {
+    daysAgo: 37,
+    author: "theo",
+    title: "First swim of the trip",
+    text: "Eleven seconds, by Maya’s count. I maintain it was a full minute.",
+    place: BRACCIANO,
+    tripTitle: LAKE_TRIP,
+    scenes: ["sea", "hills"],
+    expenses: [
+      ["theo", "Train tickets", 1440],
+      ["maya", "Room by the water", 9500],
+    ],
+    isSettled: true,
+  },
+  {
+    daysAgo: 30,
+    author: "maya",
+    title: "The power cut",
+    text: "Two candles, half a pack of cards and the longest talk we’ve had in months. When the lights came back we switched them off again.",
+  },
+  {
+    daysAgo: 23,
+    author: "maya",
+    title: "Down the well and back up",
+    text: "248 steps each way. We earned the second gelato.",
+    place: { placeName: "Orvieto", lat: 42.719, lng: 12.112 },
+    tripTitle: NORTH_TRIP,
+    scenes: ["hills", "city"],
+  },
+  {
+    daysAgo: 21,
+    author: "theo",
+    title: "Balloons before breakfast",
+    text: "Maya woke me at six and I forgave her at ten past.",
+    place: { placeName: "Siena", lat: 43.318, lng: 11.331 },
+    tripTitle: NORTH_TRIP,
+    scenes: ["balloons", "balloons", "hills"],
+    hasVideo: true,
+  },
+  {
+    daysAgo: 19,
+    author: "maya",
+    title: "Lost on the wrong side of the river",
+    text: "We never found the gallery. We found a man who repairs accordions.",
+    place: { placeName: "Florence", lat: 43.779, lng: 11.246 },
+    tripTitle: NORTH_TRIP,
+    scenes: ["city", "coffee"],
+    expenses: [["theo", "Lunch at the market", 2450]],
+  },
+  {
+    daysAgo: 15,
+    author: "theo",
+    title: "A walk with no plan",
+    text: "Took every left turn until we were hungry.",
+    place: { placeName: "Villa Ada" },
+    scenes: ["forest", "hills"],
+  },
+  {
+    daysAgo: 11,
+    author: "maya",
+    title: "Theo got the job",
+    text: "He rang from the stairwell, whispering. I did the shouting for both of us.",
+    place: ROME,
+    scenes: ["coffee"],
+    hasVoice: true,
+  },
+  {
+    daysAgo: 8,
+    author: "theo",
+    title: "Midnight on the roof",
+    text: "One blanket, two mugs, and the whole city making a noise below us.",
+    place: ROME,
+    scenes: ["city", "mountains", "city"],
+    expenses: [["theo", "Something fizzy", 1800]],
+    isSettled: true,
+  },
+  {
+    daysAgo: 3,
+    author: "maya",
+    title: "The long way to the lake",
+    text: "We missed the turning on purpose. Sandwiches on the jetty, a dog who adopted us for an hour, and the light going gold on the way home.\n\nNext time we bring the good blanket.",
+    place: BRACCIANO,
+    scenes: ["hills", "sea", "mountains", "forest", "sea", "coffee"],
+    hasVideo: true,
+    hasVoice: true,
+    expenses: [
+      ["maya", "Car hire", 8000],
+      ["theo", "Picnic", 2000],
+    ],
+  },
+];
