@@ -12,8 +12,7 @@ const MAX_LINK_LENGTH = 2000;
 const TITLE_MESSAGE = "Say what you’re wishing for.";
 // A colon before a digit starts a port, as in shop.example:8080.
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d)/i;
-// Shops' share buttons put a sentence before the address.
-const LEADING_TEXT_PATTERN = /^[^/]*\s(?=https?:\/\/)/i;
+const ADDRESS_START_PATTERN = /(^|\s)https?:\/\//i;
 // Not the URL class: its implementations on Node and on phones accept different hosts.
 const HOST_LABEL = String.raw`[\p{L}\p{M}\p{N}_-]+`;
 const WEB_LINK_PATTERN = new RegExp(
@@ -23,7 +22,10 @@ const WEB_LINK_PATTERN = new RegExp(
 
 function normalizeLink(text) {
   if (text === "") return null;
-  const link = text.replace(LEADING_TEXT_PATTERN, "");
+  // Shops' share buttons put a sentence before the address.
+  const link = text
+    .slice(Math.max(0, text.search(ADDRESS_START_PATTERN)))
+    .trim();
   // Android matches schemes case-sensitively.
   return SCHEME_PATTERN.test(link)
     ? link.replace(SCHEME_PATTERN, (scheme) => scheme.toLowerCase())

@@ -1,1 +1,3 @@
-export const screens = [];
+import WishEditorScreen from "#app/wishes/WishEditorScreen";
+
+export const screens = [{ name: "WishEditor", component: WishEditorScreen }];

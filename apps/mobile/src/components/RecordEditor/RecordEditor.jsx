@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import Trash from "lucide-react-native/icons/trash";
+import { Button } from "#components/ui/Button";
+import { ErrorText } from "#components/ui/ErrorText";
+import { Screen } from "#components/ui/Screen";
+import { confirmAction, confirmDiscard } from "#utils/confirm";
+
+/** The screen around a `useRecordForm`, with save, discard and delete. Going back keeps the draft. */
+export function RecordEditor({
+  noun,
+  form,
+  submit,
+  deleteMessage,
+  onDelete,
+  children,
+}) {
+  const navigation = useNavigation();
+  const { errors, isDirty, isSubmitting } = form.formState;
+  // The field with the error may be scrolled out of view.
+  const fieldNotice =
+    Object.keys(errors).length > 0 && "Check the marked field above.";
+
+  async function handleDiscard() {
+    if (!(await confirmDiscard())) return;
+    form.clearDraft();
+    navigation.goBack();
+  }
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: `Delete this ${noun}?`,
+      message: deleteMessage,
+      confirmLabel: "Delete",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    form.clearDraft();
+    await onDelete();
+  }
+
+  return (
+    <Screen
+      title={`${onDelete ? "Edit" : "New"} ${noun}`}
+      back
+      footer={
+        <>
+          <ErrorText>{errors.root?.message ?? fieldNotice}</ErrorText>
+          <Button
+            label={`Save ${noun}`}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {children}
+      {isDirty && (
+        <Button
+          label="Discard changes"
+          variant="ghost"
+          onPress={handleDiscard}
+        />
+      )}
+      {onDelete && (
+        <Button
+          label={`Delete ${noun}`}
+          variant="danger"
+          icon={Trash}
+          onPress={handleDelete}
+        />
+      )}
+    </Screen>
+  );
+}
