@@ -45,7 +45,7 @@ export const tripSchema = tripChangesSchema.shape({
 });
 
 /** The haversine distance, unrounded. */
-export function computeDistanceKm(from, to) {
+function computeDistanceKm(from, to) {
   const haversine = (degrees) =>
     Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const centralHaversine =
