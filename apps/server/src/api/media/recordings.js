@@ -1,11 +1,24 @@
 import { exceedsMaxDuration, MEDIA_LIMITS } from "@twomorrow/rules";
-import { CustomSource, Input, MP3, MP4, QTFF, WAVE, WEBM } from "mediabunny";
+import {
+  CustomSource,
+  Input,
+  Logging,
+  LogLevel,
+  MP3,
+  MP4,
+  QTFF,
+  WAVE,
+  WEBM,
+} from "mediabunny";
 import { createUnreadableError, getExtension } from "#api/media/formats";
 import { ApiError } from "#utils/errors";
 
 // The parser loads an index or a cluster whole, at whatever size the file declares.
 const MAX_READ_BYTES = 64 * 1024 * 1024;
 const MAX_VIDEO_SIDE = 16_384;
+
+// The parser's warnings quote bytes of the upload.
+Logging.level = LogLevel.Silent;
 
 function openInput(file) {
   const source = new CustomSource({
