@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { PhotoDayCell } from "#components/PhotoCalendar/PhotoDayCell";
+import { PhotoMonthSummary } from "#components/PhotoCalendar/PhotoMonthSummary";
+import { Card } from "#components/ui/Card";
+import { MonthCalendar } from "#components/ui/MonthCalendar";
+import { QueryFallback } from "#components/ui/QueryFallback";
+import { Screen } from "#components/ui/Screen";
+import { Skeleton } from "#components/ui/Skeleton";
+import { useCouple } from "#hooks/useCouple";
+import { useCoupleDate, usePhotoMonth } from "#hooks/usePhotoDays";
+import { isPeriodInRange } from "#utils/months";
+
+export default function PhotoCalendarScreen({ navigation }) {
+  const { pairedOn } = useCouple();
+  const coupleDate = useCoupleDate();
+  const [month, setMonth] = useState(coupleDate.slice(0, 7));
+  const { query, getDay } = usePhotoMonth(month);
+  // Empty cells would look like lost photos when the month merely failed to load.
+  const isUnavailable = !query.data && !query.isFetching;
+
+  function openDay(date) {
+    navigation.navigate("PhotoDay", { date });
+  }
+
+  function renderDay(date) {
+    if (isUnavailable) return null;
+    return (
+      <PhotoDayCell
+        day={getDay(date)}
+        isToday={date === coupleDate}
+        disabled={!query.data || !isPeriodInRange(date, pairedOn, coupleDate)}
+        onPress={() => openDay(date)}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Photo calendar" back refreshing={query.isFetching}>
+      <Card className="p-2">
+        <MonthCalendar
+          month={month}
+          onMonthChange={setMonth}
+          min={pairedOn}
+          max={coupleDate}
+          renderDay={renderDay}
+        />
+      </Card>
+      {query.data ? (
+        <PhotoMonthSummary days={query.data.days} onOpenDay={openDay} />
+      ) : (
+        <QueryFallback
+          query={query}
+          skeleton={<Skeleton className="h-19 rounded-card" />}
+        />
+      )}
+    </Screen>
+  );
+}

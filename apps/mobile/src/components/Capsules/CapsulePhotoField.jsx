@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { AddPhotoTile } from "#components/Media/AddPhotoTile";
+import { MediaThumbnail } from "#components/Media/MediaThumbnail";
+import { PhotoSourceSheet } from "#components/Media/PhotoSourceSheet";
+import { Chip } from "#components/ui/Chip";
+import { Field } from "#components/ui/Field";
+import { useServices } from "#hooks/useServices";
+
+export function CapsulePhotoField({ label, value, onChange, error }) {
+  const { files } = useServices();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
+
+  async function replacePhoto(file) {
+    onChange(file);
+    if (value) await files.remove(value);
+  }
+
+  return (
+    <Field label={label} error={error}>
+      {value ? (
+        <MediaThumbnail
+          media={value}
+          label="Change photo"
+          onPress={openSheet}
+          className="h-44"
+        >
+          <Chip
+            variant="overlay"
+            label="Change"
+            className="absolute bottom-2 right-2"
+          />
+        </MediaThumbnail>
+      ) : (
+        <AddPhotoTile
+          text="Add a photo"
+          onPress={openSheet}
+          className="h-44 rounded-field border-dashed border-outline"
+        />
+      )}
+      <PhotoSourceSheet
+        visible={isSheetOpen}
+        title="A photo to seal"
+        targetKey="capsule"
+        onPick={replacePhoto}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Field>
+  );
+}
