@@ -1,7 +1,7 @@
 import { appLock } from "./appLock.js";
 import { calendarServices } from "./calendarServices.js";
 import { createClock } from "./clock.js";
-import { mediaServices } from "./mediaServices.js";
+import { createMediaServices } from "./mediaServices.js";
 import { network } from "./network.js";
 import { createPush } from "./push.js";
 import { sharing } from "./sharing.js";
@@ -43,7 +43,7 @@ export async function createServices(searchParams) {
     widget,
     appLock,
     crashReports: { reportError: (error) => console.error(error) },
-    ...mediaServices,
+    ...(await createMediaServices()),
     ...tripServices,
     ...calendarServices,
   };

@@ -5,6 +5,7 @@ import OnboardingScreen from "#app/onboarding/OnboardingScreen";
 import PairingScreen from "#app/pairing/PairingScreen";
 import { TabNavigator } from "#app/TabNavigator";
 import { DeviceSync } from "#components/App/DeviceSync";
+import { CapsuleCelebration } from "#components/Capsules/CapsuleCelebration";
 import { NudgeOverlay } from "#components/Nudge/NudgeOverlay";
 import { StickerCelebration } from "#components/Stickers/StickerCelebration";
 import { useMeQuery } from "#hooks/useMe";
@@ -42,8 +43,13 @@ export function RootNavigator() {
         ))}
       </Stack.Navigator>
       <DeviceSync />
-      {me?.couple && <NudgeOverlay />}
-      {me?.couple && <StickerCelebration />}
+      {me?.couple && (
+        <>
+          <NudgeOverlay />
+          <CapsuleCelebration />
+          <StickerCelebration />
+        </>
+      )}
     </NavigationContainer>
   );
 }

@@ -8,7 +8,6 @@ import * as memories from "./memories/screens";
 import * as photos from "./photos/screens";
 import * as questions from "./questions/screens";
 import * as settings from "./settings/screens";
-import * as todos from "./todos/screens";
 import * as trips from "./trips/screens";
 import * as wishes from "./wishes/screens";
 
@@ -23,7 +22,6 @@ export const pairedScreens = [
   photos,
   questions,
   settings,
-  todos,
   trips,
   wishes,
 ].flatMap((feature) => feature.screens);

@@ -24,9 +24,9 @@ jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: () => require("node:crypto").randomUUID(),
 }));
-// These two need their native module at import. A test that plays media mocks them itself.
-jest.mock("expo-audio", () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
-jest.mock("expo-video", () => ({}));
+// These two need their native module at import.
+jest.mock("expo-audio", () => require("./expoAudio"));
+jest.mock("expo-video", () => require("./expoVideo"));
 
 fc.configureGlobal({ seed: 20270108 });
 configure({ asyncUtilTimeout: 10_000 });

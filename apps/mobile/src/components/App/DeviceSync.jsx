@@ -5,10 +5,13 @@ import { useNotificationListener } from "#hooks/useNotificationListener";
 import { useReminderSchedule } from "#hooks/useReminderSchedule";
 import { useServices } from "#hooks/useServices";
 import { useTimeZoneReport } from "#hooks/useTimeZoneReport";
+import { useTodoQuery } from "#hooks/useTodos";
 import { useWidgetSync } from "#hooks/useWidgetSync";
 
 function PairedDeviceSync() {
   useDayRollover();
+  // The to-do list must be whole offline, even if its tab was never opened.
+  useTodoQuery();
   useWidgetSync();
   useReminderSchedule();
   useNotificationListener();
