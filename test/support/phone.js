@@ -11,8 +11,14 @@ const CONTEXT_OPTIONS = {
   locale: "en-GB",
   timezoneId: TEST_TIME_ZONE,
   reducedMotion: "reduce",
-  permissions: ["clipboard-read", "clipboard-write"],
 };
+
+const PERMISSIONS = [
+  "clipboard-read",
+  "clipboard-write",
+  // A page that was loaded offline counts as public, and needs this to reach the test's server.
+  "local-network-access",
+];
 
 function recordConsoleProblems(page) {
   const problems = [];
@@ -39,6 +45,7 @@ export async function launchPhone(browser, options) {
     ...CONTEXT_OPTIONS,
     ...contextOptions,
   });
+  await context.grantPermissions(PERMISSIONS);
   const page = await context.newPage();
   const consoleProblems = recordConsoleProblems(page);
   const appFilesPattern = new RegExp(`^${appUrl}/(\\?|_expo/|assets/)`);
