@@ -1,0 +1,12 @@
+/** Opens a place sheet with the button `buttonName`, types `text` and returns the sheet. */
+export async function searchPlace(page, buttonName, text) {
+  await page.getByRole("button", { name: buttonName, exact: true }).click();
+  await page.getByRole("textbox", { name: "Search for a place" }).fill(text);
+  return page.getByRole("dialog");
+}
+
+export async function choosePlace(page, buttonName, townName) {
+  const sheet = await searchPlace(page, buttonName, townName);
+  await sheet.getByText(townName, { exact: true }).first().click();
+  await sheet.waitFor({ state: "hidden" });
+}
