@@ -1,9 +1,10 @@
 import { toast } from "sonner-native";
 
+const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
 export function showToast(message) {
-  toast.success(message);
+  toast.success(message, { duration: SHORT_DURATION_MS });
 }
 
 /** `error` is an Error or a message. */

@@ -48,7 +48,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: Database,
         title: "Not sealed",
-        text: "Your e-mail address, name, date of birth, avatar, time zone, device names and notification settings. Also dates, amounts of money, which questions you were asked or flagged, who made each item, and whether it is done, settled or unlocked.",
+        text: "Your e-mail address, name, date of birth, avatar, time zone, device names and notification settings. Also dates, amounts of money, emoji reactions, which questions you were asked or flagged, each item’s reference number and maker, and whether it is done, settled or unlocked.",
       },
       {
         icon: KeyRound,

@@ -1,13 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "#components/ui/IconButton";
 import { Spinner } from "#components/ui/Spinner";
 import { Text } from "#components/ui/Text";
+import { useIsNarrow } from "#hooks/useIsNarrow";
 import { useTw } from "#hooks/useTw";
-
-// Below this width a full-size title does not fit beside three actions.
-const NARROW_WIDTH = 360;
 
 function BackButton({ onPress }) {
   return (
@@ -21,7 +19,7 @@ function NavigationBackButton() {
 
 export function ScreenHeader({ title, back, onBack, actions, refreshing }) {
   const tw = useTw();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const hasBackButton = Boolean(back || onBack);
   if (!title && !hasBackButton && !actions) return null;
   return (

@@ -2,6 +2,7 @@ import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { Text } from "#components/ui/Text";
 import { Touchable } from "#components/ui/Touchable";
+import { useIsNarrow } from "#hooks/useIsNarrow";
 import { useTw } from "#hooks/useTw";
 import { playSelectionHaptic } from "#utils/haptics";
 
@@ -16,6 +17,7 @@ export function SegmentedControl({
   className,
 }) {
   const tw = useTw();
+  const isCompact = useIsNarrow() && options.length > 3;
   const scrollView = useRef(null);
   const offsets = useRef(new Map());
 
@@ -57,7 +59,8 @@ export function SegmentedControl({
                 offsets.current.set(option.value, nativeEvent.layout.x)
               }
               className={[
-                "grow items-center justify-center rounded-field px-2",
+                "min-w-11 grow items-center justify-center rounded-field px-2",
+                isCompact && "px-1",
                 isSelected && "bg-brand",
               ]}
             >
@@ -65,6 +68,7 @@ export function SegmentedControl({
                 numberOfLines={1}
                 className={[
                   "max-w-40 font-bold text-caption",
+                  isCompact && "text-label",
                   isSelected ? "text-on-brand" : "text-muted",
                 ]}
               >

@@ -16,13 +16,18 @@ export function SwitchRow({
       title={title}
       subtitle={subtitle}
       icon={icon}
+      // The whole row is the touch target; assistive technology gets only the switch.
+      onPress={disabled ? undefined : () => onChange(!value)}
+      accessible={false}
+      role={undefined}
+      tabIndex={-1}
       trailing={
         <Switch
           aria-label={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          hitSlop={12}
+
           thumbColor={colors.white}
           activeThumbColor={colors.white}
           trackColor={{ false: colors.outline, true: colors.brand }}
