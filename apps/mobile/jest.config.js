@@ -21,6 +21,8 @@ function createProject(platform) {
     preset,
     displayName: platform,
     testMatch: ["<rootDir>/test/**/*.test.{js,jsx}"],
+    // A file named *.ios.test.js or *.android.test.js runs under that preset only.
+    testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.`],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [

@@ -16,6 +16,8 @@ import { createContext } from "react";
  * @property {{getPosition(): Promise<{lat: number, lng: number}>}} location
  * @property {(viewRef: object) => Promise<string>} captureView Resolves to the URI of a PNG.
  * @property {Function} MapFrame A component of `{html, onMessage, onFailure}` whose ref has `postMessage`.
+ * @property {{pickFile(maxBytes: number): Promise<{bytes: ArrayBuffer | null} | null>}} calendarFiles
+ *   Resolves to null when cancelled; `bytes` is null for a file over `maxBytes`.
  * @property {PushService} push
  * @property {SubscriptionService} [subscription] Without it, nothing offers a purchase.
  * @property {WidgetService} widget

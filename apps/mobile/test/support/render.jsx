@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { isValidElement } from "react";
+import { toast } from "sonner-native";
 import { AppProviders } from "#components/App/AppProviders";
 import { useMeQuery } from "#hooks/useMe";
 import { writeSession } from "#utils/storedSession";
@@ -13,6 +14,9 @@ import { createFakeServices } from "./fakeServices";
 import { ME } from "./fixtures";
 
 const Stack = createNativeStackNavigator();
+
+// Toasts live in a module-level store, which outlasts a render.
+afterEach(() => act(async () => toast.dismiss()));
 
 function TestNavigator({ navigationRef, screens }) {
   const meQuery = useMeQuery();

@@ -1,0 +1,21 @@
+/**
+ * Replaces Expo's native modules by name, for libraries that are required afterwards.
+ * The libraries' own JavaScript, with its argument checks and conversions, still runs.
+ */
+export function stubNativeModules(stubsByName) {
+  const core = require("expo-modules-core");
+  const { requireNativeModule, NativeModule } = core;
+  // jest-expo imitates Expo Go, where background tasks and push tokens are disabled.
+  const modules = { ExpoGo: null };
+  for (const [name, stub] of Object.entries(stubsByName)) {
+    modules[name] = Object.assign(new NativeModule(), stub, {
+      __expo_module_name__: name,
+    });
+  }
+  jest
+    .spyOn(core, "requireNativeModule")
+    .mockImplementation((name) =>
+      name in modules ? modules[name] : requireNativeModule(name),
+    );
+  return modules;
+}
