@@ -1,6 +1,7 @@
 import { addDays } from "@twomorrow/rules";
 import { useAnswerDraft } from "#hooks/useAnswerDraft";
 import { useDay } from "#hooks/useDay";
+import { usePendingWrites } from "#hooks/usePendingWrites";
 import { useAwaitedDayId } from "#hooks/useReveal";
 
 /**
@@ -13,9 +14,12 @@ export function useUnfinishedYesterday({ date, previousDay }) {
   const [awaitedDayId] = useAwaitedDayId(yesterday);
   const { data: day } = useDay(awaitedDayId ?? draft?.dayId);
   const isUnlocked = day?.state === "unlocked";
+  const hasPendingAnswer = usePendingWrites("answer").some(
+    (write) => write.recordKey === previousDay?.id,
+  );
 
   if (awaitedDayId && isUnlocked) return { day, status: "revealable" };
-  if (previousDay && !awaitedDayId) {
+  if (previousDay && !hasPendingAnswer) {
     return { day: previousDay, status: "onTime" };
   }
   return day && draft?.text && !isUnlocked ? { day, status: "drafted" } : null;

@@ -18,7 +18,7 @@ function describeLock({ myAnswer, partnerAnswered }, partnerName) {
   }
   return myAnswer
     ? `Waiting for ${partnerName}`
-    : "Unlocks when you’ve both answered";
+    : "Locked until you both answer";
 }
 
 function PartnerTime({ utcOffsetMinutes }) {

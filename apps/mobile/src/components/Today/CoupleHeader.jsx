@@ -10,24 +10,33 @@ import { Text } from "#components/ui/Text";
 import { useCouple } from "#hooks/useCouple";
 import { useMe } from "#hooks/useMe";
 import { useTw } from "#hooks/useTw";
+import { COUPLE_ASPECT_RATIO } from "#utils/avatar/renderAvatar";
 import { formatCount } from "#utils/format";
 
-const NARROW_WINDOW_WIDTH = 375;
+// The gutters and the text column at the width that keeps both chips on one line.
+const RESERVED_WIDTH = 258;
+const MIN_AVATAR_HEIGHT = 72;
+const MAX_AVATAR_HEIGHT = 104;
+
+function getAvatarHeight(windowWidth) {
+  const height = (windowWidth - RESERVED_WIDTH) / COUPLE_ASPECT_RATIO;
+  return Math.min(MAX_AVATAR_HEIGHT, Math.max(MIN_AVATAR_HEIGHT, height));
+}
 
 export function CoupleHeader({ today }) {
   const tw = useTw();
   const { avatar } = useMe();
   const { partner } = useCouple();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width } = useWindowDimensions();
   const hugging = isHugging(today);
   return (
-    <Card className="flex-row gap-2 py-0 pl-2 pr-2">
+    <Card className="flex-row gap-2 py-0 pl-1.5 pr-1.5">
       <View style={tw("self-end")}>
         <CoupleAvatars
           left={avatar}
           right={partner.avatar}
           hugging={hugging}
-          height={isNarrow ? 76 : 98}
+          height={getAvatarHeight(width)}
           label={`You and ${partner.name}${hugging ? ", hugging" : ""}`}
         />
       </View>

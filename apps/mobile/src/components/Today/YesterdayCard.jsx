@@ -14,7 +14,7 @@ function getRowProps({ day, status }, partnerName) {
     case "revealable":
       return {
         icon: LockOpen,
-        subtitle: `${partnerName} answered. Read you both.`,
+        subtitle: `${partnerName} answered too. It’s unlocked.`,
       };
     case "onTime":
       return {

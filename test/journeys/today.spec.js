@@ -1,0 +1,161 @@
+import { DAY_MS } from "@twomorrow/rules";
+import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import { answerToday, createCouple } from "@twomorrow/test/server";
+
+const ALEX_ANSWER =
+  "Coffee on the back step, before either of us finds a phone.";
+const SAM_ANSWER = "You reading me the worst reviews of wherever we’re eating.";
+
+function getButton(page, name) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+async function sendAnswer(page, text) {
+  await page
+    .getByRole("textbox", { name: "Your answer", exact: true })
+    .fill(text);
+  await getButton(page, "Send answer").click();
+}
+
+test("acceptance 3: after one answer the card is waiting", async ({
+  alex,
+  sam,
+}) => {
+  await sam.page.getByLabel("Your answer").fill(SAM_ANSWER);
+  await checkScreen(sam.page, "today-open");
+
+  await sendAnswer(alex.page, ALEX_ANSWER);
+
+  await expect(alex.page.getByText("Waiting for Sam")).toBeVisible();
+  await expect(alex.page.getByText(SAM_ANSWER)).toHaveCount(0);
+  await expect(sam.page.getByText("Alex has answered.")).toBeVisible();
+  await expect(sam.page.getByText(ALEX_ANSWER)).toHaveCount(0);
+  await checkScreen(alex.page, "today-waiting");
+});
+
+test("acceptance 4: the second answer unlocks both and adds to the streak", async ({
+  alex,
+  sam,
+}) => {
+  await sendAnswer(alex.page, ALEX_ANSWER);
+  await expect(alex.page.getByText("0 days", { exact: true })).toBeVisible();
+
+  await sendAnswer(sam.page, SAM_ANSWER);
+
+  for (const { page } of [alex, sam]) {
+    await expect(page.getByText("1 day", { exact: true })).toBeVisible();
+    await expect(page.getByText(ALEX_ANSWER)).toBeVisible();
+    await expect(page.getByText(SAM_ANSWER)).toBeVisible();
+  }
+});
+
+test("acceptance 5: a question flagged “not for us” stays away for 30 days", async ({
+  server,
+  alex,
+}) => {
+  const { page, api } = alex;
+  const { question } = await api.get("/today");
+
+  await getButton(page, "Flag this question").click();
+  await checkScreen(page, "flag-sheet");
+  await page.getByRole("button", { name: "Not for us" }).click();
+  await expect(page.getByText(question.text)).toHaveCount(0);
+
+  for (let dayCount = 0; dayCount < 30; dayCount += 1) {
+    server.clock.advanceBy(DAY_MS);
+    expect((await api.get("/today")).question.id).not.toBe(question.id);
+  }
+  await getButton(page, "Settings").click();
+  await page.getByRole("button", { name: "My flags" }).click();
+  await expect(page.getByText(question.text)).toBeVisible();
+  await checkScreen(page, "flags");
+});
+
+test("a reaction and a reply reach the partner live", async ({ alex, sam }) => {
+  await answerToday(alex.api, sam.api);
+
+  await getButton(sam.page, "React").click();
+  await checkScreen(sam.page, "reaction-sheet");
+  await sam.page.getByRole("radio", { name: "Love" }).click();
+  await getButton(alex.page, "Reply").click();
+  await alex.page.getByLabel("Your reply").fill("Same time tomorrow?");
+  await getButton(alex.page, "Send reply").click();
+
+  await expect(alex.page.getByText("Love this")).toBeVisible();
+  await expect(sam.page.getByText("Same time tomorrow?")).toBeVisible();
+  await checkScreen(sam.page, "today-unlocked");
+});
+
+test("yesterday's question can be answered from Today until its deadline", async ({
+  server,
+  openPhone,
+}) => {
+  const timezoneId = "America/New_York";
+  const { alex, sam } = await createCouple(server, {
+    alex: { tz: timezoneId },
+  });
+  await answerToday(sam);
+  server.clock.setTime("2027-03-11T06:40:00Z");
+  const { page } = await openPhone(alex, { timezoneId });
+  await expect(page.getByText("07:40 there")).toBeVisible();
+  await checkScreen(page, "today-yesterday");
+
+  await page.getByText("Counts for your streak until 07:00").click();
+  await sendAnswer(page, ALEX_ANSWER);
+
+  await expect(page.getByText("Sam on 2027-03-10")).toBeVisible();
+  await checkScreen(page, "day");
+  await getButton(page, "Back").click();
+  await expect(page.getByText("1 day", { exact: true })).toBeVisible();
+});
+
+test("search finds a past answer", async ({ server, couple, openPhone }) => {
+  for (let dayCount = 0; dayCount < 3; dayCount += 1) {
+    await answerToday(couple.alex, couple.sam);
+    server.clock.advanceBy(DAY_MS);
+  }
+  await answerToday(couple.sam);
+  server.clock.advanceBy(DAY_MS);
+  const { page } = await openPhone(couple.alex);
+  await getButton(page, "Past questions").click();
+  await expect(page.getByText("Answer to see Sam’s")).toBeVisible();
+  await checkScreen(page, "past-questions");
+
+  await page.getByLabel("Search your answers").fill("03-11");
+
+  await expect(page.getByText(/^Sam on/)).toHaveText(["Sam on 2027-03-11"]);
+});
+
+test("the mood check-in appears only after the opt-in", async ({ alex }) => {
+  const { page, api } = alex;
+  await expect(page.getByLabel("Your answer")).toBeVisible();
+  await expect(page.getByText("How are you today?")).toHaveCount(0);
+
+  await getButton(page, "Settings").click();
+  await page.getByRole("switch", { name: "Mood check-in" }).click();
+  await checkScreen(page, "mood-consent");
+  await getButton(page, "Turn on check-ins").click();
+  await getButton(page, "Back").click();
+  await page.getByRole("radio", { name: "Low" }).click();
+
+  await expect
+    .poll(() => api.get("/preferences"))
+    .toMatchObject({ mood: { value: 2 } });
+  await checkScreen(page, "today-mood");
+});
+
+test("a question of one's own waits for a coming day", async ({ alex }) => {
+  const { page, api } = alex;
+  const text = "What were you thinking on the ferry?";
+
+  await page.getByRole("button", { name: "Ask your own" }).click();
+  await page.getByLabel("Your question").fill(text);
+  await getButton(page, "Save for a coming day").click();
+
+  await expect(page.getByLabel("Your question")).toBeEmpty();
+  await expect(getButton(page, text)).toBeVisible();
+  await expect
+    .poll(() => api.get("/questions"))
+    .toMatchObject({ questions: [{ text }] });
+  await checkScreen(page, "own-questions");
+});
