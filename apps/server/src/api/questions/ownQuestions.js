@@ -24,12 +24,13 @@ function presentOwnQuestion(viewer, { id, text, createdAt }) {
   return { id, text: viewer.sealer.unseal(text), createdAt };
 }
 
-/** The lock: until a question is issued, only its author knows of it. */
+/** The lock: until a question is issued, only its author knows of it. Newest first. */
 export async function listOwnQuestions(db, viewer) {
   const rows = await queryQueuedQuestions(db, viewer);
   return rows
     .filter((row) => row.authorId === viewer.user.id)
-    .map((row) => presentOwnQuestion(viewer, row));
+    .map((row) => presentOwnQuestion(viewer, row))
+    .reverse();
 }
 
 function publishToAuthor(tx, viewer, id) {
