@@ -1,1 +1,3 @@
-export const calendarServices = {};
+import { calendarFiles } from "./calendarFiles.js";
+
+export const calendarServices = { calendarFiles };

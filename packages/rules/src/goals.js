@@ -9,11 +9,12 @@ import {
   createAmountTextField,
   createCentsField,
   createCurrencyField,
+  formatMoney,
   MAX_AMOUNT_CENTS,
 } from "./money.js";
 
-export const MAX_GOAL_TITLE_LENGTH = 80;
-export const MAX_DEPOSIT_NOTE_LENGTH = 120;
+const MAX_GOAL_TITLE_LENGTH = 80;
+const MAX_DEPOSIT_NOTE_LENGTH = 120;
 
 const TITLE_MESSAGE = "Say what you’re saving for.";
 const AMOUNT_MESSAGE = "Enter an amount.";
@@ -54,3 +55,9 @@ export const depositSchema = depositChangesSchema.shape({
 export const depositFormSchema = depositSchema
   .pick(["userId", "date", "note", "currency"])
   .shape({ amount: createAmountTextField() });
+
+/** Returns the message for a goal whose total would be negative, or null when it is not. */
+export function getShortfallError({ savedCents, currency }) {
+  if (savedCents >= 0) return null;
+  return `That would take out ${formatMoney(-savedCents, currency)} more than you’ve saved.`;
+}

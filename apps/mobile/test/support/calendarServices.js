@@ -1,3 +1,3 @@
 export function createCalendarServices() {
-  return {};
+  return { calendarFiles: { pickFile: jest.fn(async () => null) } };
 }

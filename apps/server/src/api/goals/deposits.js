@@ -1,4 +1,4 @@
-import { formatMoney } from "@twomorrow/rules";
+import { getShortfallError } from "@twomorrow/rules";
 import sql, { empty } from "sql-template-tag";
 import { refreshGoal } from "#api/goals/goals";
 import { createConflictError } from "#utils/errors";
@@ -50,9 +50,8 @@ function buildColumns(viewer, { id, cents, userId, date, note }) {
 /** Updates the goal of a written `row`. A refusal here rolls the write back. */
 async function completeDepositWrite(tx, viewer, row) {
   const goal = await refreshGoal(tx, viewer, row.goalId);
-  if (goal.savedCents < 0) {
-    const shortfall = formatMoney(-goal.savedCents, goal.currency);
-    const message = `That would take out ${shortfall} more than you’ve saved.`;
+  const message = getShortfallError(goal);
+  if (message) {
     throw createConflictError("insufficient_savings", message, "cents");
   }
   return { ...presentDeposit(viewer, row), goal };

@@ -1,0 +1,50 @@
+import { addDays, setRuleEnd } from "@twomorrow/rules";
+import { useOutbox } from "#hooks/useOutbox";
+import { useRecordWrites } from "#hooks/useRecordWrites";
+import { useServices } from "#hooks/useServices";
+
+export function useEventWrites() {
+  const outbox = useOutbox();
+  const { clock } = useServices();
+  const writes = useRecordWrites({
+    kind: "event",
+    label: "Event",
+    resource: "events",
+  });
+
+  // The zone is sent along, because the phone may be in another one when a queued event arrives.
+  function createRecord(event, meta) {
+    return writes.createRecord({ ...event, tz: clock.getTimeZone() }, meta);
+  }
+
+  function enqueueSkipWrite(method, { event, ...times }, waitsFor) {
+    return outbox.enqueue({
+      kind: "eventSkip",
+      label: "Routine",
+      text: event.title,
+      resources: ["events"],
+      recordKey: event.id,
+      waitsFor,
+      method,
+      url: `/events/${event.id}/skips/${times.date}`,
+      meta: { eventId: event.id, ...times },
+    });
+  }
+
+  async function replaceOccurrence(occurrence, replacement) {
+    await createRecord(replacement);
+    await enqueueSkipWrite("PUT", occurrence, replacement.id);
+  }
+
+  return {
+    ...writes,
+    createRecord,
+    replaceOccurrence,
+    skipOccurrence: (occurrence) => enqueueSkipWrite("PUT", occurrence),
+    restoreOccurrence: (occurrence) => enqueueSkipWrite("DELETE", occurrence),
+    endRoutineBefore: ({ event, date }) =>
+      writes.updateRecord(event, {
+        rrule: setRuleEnd(event.rrule, addDays(date, -1)),
+      }),
+  };
+}

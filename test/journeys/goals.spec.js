@@ -1,0 +1,48 @@
+import { checkScreen, expect, test } from "@twomorrow/test/journey";
+
+test("both partners save towards a goal and reach it", async ({
+  couple,
+  alex,
+}) => {
+  const { page } = alex;
+  const pressButton = (name) => page.getByRole("button", { name }).click();
+  const getVisibleText = (text) =>
+    page.getByText(text).filter({ visible: true });
+  await alex.openTab("Us");
+  await alex.openTab("Savings");
+  await expect(page.getByText("Save up together")).toBeVisible();
+  await checkScreen(page, "goals-empty");
+
+  await pressButton("Add a goal");
+  await page
+    .getByLabel("What are you saving for?")
+    .fill("A sofa that fits us both");
+  await page.getByLabel("Target").fill("1200");
+  await checkScreen(page, "goal-editor");
+  await pressButton("Save goal");
+  await expect(getVisibleText("£1,200.00 to go")).toBeVisible();
+
+  const { goals } = await couple.sam.get("/goals");
+  await couple.sam.post(`/goals/${goals[0].id}/deposits`, {
+    cents: 75_000,
+    note: "Sold the old one",
+  });
+  await expect(getVisibleText("£450.00 to go")).toBeVisible();
+  await checkScreen(page, "goals");
+
+  await pressButton("A sofa that fits us both");
+  await pressButton("Take out");
+  await page.getByLabel("Amount").fill("12,40");
+  await checkScreen(page, "deposit-editor");
+  await pressButton("Save withdrawal");
+  await expect(getVisibleText("£462.40 to go")).toBeVisible();
+  await checkScreen(page, "goal");
+
+  await pressButton("Add money");
+  await page.getByLabel("Amount").fill("462.40");
+  await pressButton("Save deposit");
+  await expect(page.getByText("You did it together")).toBeVisible();
+  await checkScreen(page, "goal-reached");
+  await pressButton("Lovely");
+  await expect(page.getByText("You did it together")).toBeHidden();
+});
