@@ -4,6 +4,7 @@ import { countdownRoutes } from "#api/countdown/route";
 import { coupleRoutes } from "#api/couple/route";
 import { dayRoutes } from "#api/days/route";
 import { eventRoutes } from "#api/events/route";
+import { exportRoutes } from "#api/export/route";
 import { filmRoutes } from "#api/film/route";
 import { flagRoutes } from "#api/flags/route";
 import { goalRoutes } from "#api/goals/route";
@@ -34,6 +35,7 @@ export const RESOURCE_ROUTES = [
   coupleRoutes,
   dayRoutes,
   eventRoutes,
+  exportRoutes,
   filmRoutes,
   flagRoutes,
   goalRoutes,

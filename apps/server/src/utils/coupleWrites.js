@@ -2,7 +2,7 @@ import { createIdField, createInstantField } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import * as yup from "yup";
 import { createUnpairedError } from "#utils/errors";
-import { validateInput } from "#utils/request";
+import { readBody, readIdParam, validateInput } from "#utils/request";
 import { buildCouple, COUPLE_COLUMNS } from "#utils/viewer";
 
 const writeHeadersSchema = yup.object({
@@ -52,4 +52,21 @@ export async function respondToWrite(c, applyWrite) {
     return applyWrite(tx, viewer);
   });
   return c.json(result ?? {});
+}
+
+/** A route handler that calls `applyWrite(tx, viewer, input)` with the body, validated by `schema`. */
+export function createWriteHandler(applyWrite, schema) {
+  return async (c) => {
+    const input = schema && (await readBody(c, schema));
+    return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, input));
+  };
+}
+
+/** A handler for a route with `:id` that calls `applyWrite(tx, viewer, id, input)`. */
+export function createRecordWriteHandler(applyWrite, schema) {
+  return async (c) => {
+    const id = readIdParam(c);
+    const input = schema && (await readBody(c, schema));
+    return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, id, input));
+  };
 }

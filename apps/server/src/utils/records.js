@@ -5,11 +5,15 @@ import sql, { join, raw } from "sql-template-tag";
 import { createNotFoundError } from "#utils/errors";
 import { mergeFieldChanges } from "#utils/fieldVersions";
 
+export function buildColumnName(key) {
+  return raw(`"${key.replace(/[A-Z]/g, "_$&").toLowerCase()}"`);
+}
+
 function listColumns(columns) {
   return Object.entries(columns)
     .filter(([, value]) => value !== undefined)
     .map(([key, value]) => ({
-      name: raw(`"${key.replace(/[A-Z]/g, "_$&").toLowerCase()}"`),
+      name: buildColumnName(key),
       value,
     }));
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import { lockMembership } from "#api/couple/membership";
-import { createNotFoundError, createUnpairedError } from "#utils/errors";
+import { createUnpairedError } from "#utils/errors";
 import { CLOSE_CODE_UNPAIRED, disconnectSockets } from "#utils/events";
 import { buildCouple, COUPLE_COLUMNS } from "#utils/viewer";
 
@@ -62,15 +62,17 @@ export async function listFormerCouples(db, viewer) {
   }));
 }
 
-/** Returns `viewer` scoped to their former couple `coupleId`, without a partner. */
+/** Returns `viewer` in their former couple `coupleId` (default: the latest) with no partner, or null. */
 export async function loadFormerCoupleViewer(
   { db, keyring },
   viewer,
   coupleId,
 ) {
   const rows = await queryFormerCouples(db, viewer);
-  const row = rows.find((candidate) => candidate.coupleId === coupleId);
-  if (!row) throw createNotFoundError();
+  const row = rows.find(
+    (candidate) => !coupleId || candidate.coupleId === coupleId,
+  );
+  if (!row) return null;
   return {
     ...viewer,
     partner: null,
