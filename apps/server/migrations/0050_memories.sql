@@ -3,8 +3,7 @@
 CREATE TABLE memories (
   id uuid PRIMARY KEY,
   couple_id uuid NOT NULL REFERENCES couples ON DELETE CASCADE,
-  -- The row outlives its author's account, because it also holds the other partner's content.
-  author_id uuid REFERENCES users ON DELETE SET NULL,
+  author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL,
   field_versions jsonb NOT NULL DEFAULT '{}',
   date date NOT NULL,

@@ -8,6 +8,7 @@ import {
 import { buildWriteHeaders, createCouple } from "@twomorrow/test/server";
 import { openSocket } from "@twomorrow/test/socket";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
+import { createTrip } from "@twomorrow/test/trips";
 import { beforeEach, describe, expect, test } from "vitest";
 
 const server = setUpSuiteServer();
@@ -16,15 +17,6 @@ let alex, sam;
 beforeEach(async () => {
   ({ alex, sam } = await createCouple(server));
 });
-
-function createTrip(user) {
-  return user.post("/trips", {
-    title: "North",
-    start: "2027-03-01",
-    end: "2027-03-07",
-    stops: [],
-  });
-}
 
 /** Creates three memories a day, oldest first, titled by `getTitle(index)`. */
 async function createMemories(count, getTitle) {
@@ -180,7 +172,7 @@ describe("the diary", () => {
   });
 
   test("filters by trip", async () => {
-    const trip = await createTrip(alex);
+    const trip = await createTrip({ alex, sam });
     await createMemory(alex, { title: "Siena", tripId: trip.id });
     await createMemory(alex, { title: "Home" });
 
@@ -188,7 +180,7 @@ describe("the diary", () => {
   });
 
   test("does not link another couple's trip", async () => {
-    const trip = await createTrip((await createCouple(server)).alex);
+    const trip = await createTrip(await createCouple(server));
 
     expect((await createMemory(alex, { tripId: trip.id })).tripId).toBeNull();
   });

@@ -62,7 +62,7 @@ export async function createMemory(tx, viewer, input) {
   const row = await insertRecord(tx, viewer, "memories", { id, date });
   const isNew = row.title === null;
   if (isNew) {
-    // Versions at the epoch name each field's author, for account deletion, and lose to any edit.
+    // Dated at the epoch, the first values lose to any edit, even one from a phone whose clock is slow.
     await writeFields(tx, { ...viewer, writtenAt: new Date(0) }, row, input);
     await awardStickers(tx, viewer);
   }

@@ -53,6 +53,7 @@ function presentMemory(viewer, row, mediaByKey) {
     ...unseal(row.place),
     tripId: row.tripId,
     coverId: row.coverId,
+    attachmentOrder: row.attachmentOrder,
     attachments: listOrderedAttachments(row).map(({ id, kind, mediaKey }) => ({
       id,
       kind,

@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { showToast } from "#utils/toasts";
+
+/** Says that the draft was kept when the screen is left. Call the returned function to suppress it. */
+export function useDraftToast(hasDraft) {
+  const navigation = useNavigation();
+  const isSuppressed = useRef(false);
+
+  useEffect(() => {
+    if (!hasDraft) return undefined;
+    return navigation.addListener("beforeRemove", () => {
+      if (!isSuppressed.current) showToast("Kept as a draft");
+    });
+  }, [hasDraft, navigation]);
+
+  return function suppressToast() {
+    isSuppressed.current = true;
+  };
+}

@@ -1,0 +1,59 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import {
+  expenseFormSchema,
+  formatAmountInput,
+  parseAmount,
+} from "@twomorrow/rules";
+import { useForm } from "react-hook-form";
+import { useMe } from "#hooks/useMe";
+import { createId } from "#utils/createId";
+import { setFormError } from "#utils/setFormError";
+
+function buildFormValues({ name, amountCents, currency, payerId }) {
+  return {
+    name,
+    amount: formatAmountInput(amountCents, currency),
+    currency,
+    payerId,
+  };
+}
+
+/** Edits `original`, or a new expense if it is null. `onChange` gets `{ original, expense }`. */
+export function useExpenseForm({
+  original,
+  defaultCurrency,
+  onChange,
+  onDone,
+}) {
+  const me = useMe();
+  const form = useForm({
+    resolver: yupResolver(expenseFormSchema),
+    defaultValues: original
+      ? buildFormValues(original)
+      : { name: "", amount: "", currency: defaultCurrency, payerId: me.id },
+  });
+
+  async function submitChange(expense) {
+    try {
+      await onChange({ original, expense });
+      onDone();
+    } catch (error) {
+      setFormError(form, error);
+    }
+  }
+
+  function saveValues({ amount, ...fields }) {
+    const amountCents = parseAmount(amount, fields.currency);
+    return submitChange({
+      id: original?.id ?? createId(),
+      ...fields,
+      amountCents,
+    });
+  }
+
+  return {
+    form,
+    saveExpense: form.handleSubmit(saveValues),
+    removeExpense: () => submitChange(null),
+  };
+}

@@ -1,0 +1,40 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useApiQuery } from "#hooks/useApiQuery";
+import { MEMORY_LISTS_KEY } from "#hooks/useMemories";
+import { usePendingWrites } from "#hooks/usePendingWrites";
+import { overlayMemories } from "#utils/memories/overlay";
+import { MEMORY_WRITE_KIND } from "#utils/memories/writes";
+
+function findListedMemory(queryClient, id) {
+  return queryClient
+    .getQueriesData({ queryKey: MEMORY_LISTS_KEY })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.memories)
+    .find((memory) => memory.id === id);
+}
+
+/** The memory's outbox entries, failed ones included. */
+export function useMemoryWrites(id) {
+  const writes = usePendingWrites(MEMORY_WRITE_KIND, { includeFailed: true });
+  return writes.filter(({ meta }) => meta.memoryId === id);
+}
+
+/** Falls back to a list's copy, so that a memory opens at once and offline. */
+export function useMemory(id) {
+  const queryClient = useQueryClient();
+  const writes = useMemoryWrites(id).filter(
+    ({ status }) => status !== "failed",
+  );
+  const query = useApiQuery({
+    queryKey: ["memories", "detail", id],
+    url: `/memories/${id}`,
+    enabled: !writes.some(
+      ({ isCreate, status }) => isCreate && status !== "sent",
+    ),
+  });
+  if (query.error?.status === 404) return { query, isPurged: true };
+
+  const storedMemory = query.data ?? findListedMemory(queryClient, id);
+  const [memory] = overlayMemories(storedMemory ? [storedMemory] : [], writes);
+  return { query, memory };
+}

@@ -1,0 +1,111 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { memoryFormSchema } from "@twomorrow/rules";
+import { useEffect } from "react";
+import { useDraft } from "#hooks/useDraft";
+import { useDraftForm } from "#hooks/useDraftForm";
+import { useMemoryWrites } from "#hooks/useMemory";
+import { useOutbox } from "#hooks/useOutbox";
+import { useServices } from "#hooks/useServices";
+import {
+  buildEditWrites,
+  changeExpense,
+  listEditFiles,
+  NO_EDITS,
+} from "#utils/memories/edits";
+import { applyMemoryWrite } from "#utils/memories/overlay";
+import { buildCreateWrite, buildUpdateWrite } from "#utils/memories/writes";
+import { pickChangedValues } from "#utils/pickChangedValues";
+
+/** A new memory has one draft in the diary and one in each trip. */
+export function getMemoryDraftKeys({ id, tripId }, { isNew }) {
+  const scope = isNew ? `new:${tripId ?? "diary"}` : id;
+  return { fields: `memory:${scope}:fields`, edits: `memory:${scope}:edits` };
+}
+
+function buildFormValues({ title, date, text, tripId, placeName, lat, lng }) {
+  const place = placeName ? { placeName, lat, lng } : null;
+  return { title, date, text, baseText: text, tripId, place };
+}
+
+function buildBody({ place, ...fields }) {
+  return { ...fields, ...(place === null ? { placeName: null } : place) };
+}
+
+function buildFieldWrites(form, memory, { baseText, text, ...values }, isNew) {
+  if (isNew) return [buildCreateWrite(memory, buildBody({ ...values, text }))];
+  const changes = buildBody({
+    ...pickChangedValues(form, values),
+    ...(text !== baseText && { text, baseText }),
+  });
+  const hasChanges = Object.keys(changes).length > 0;
+  return hasChanges ? [buildUpdateWrite(memory, changes)] : [];
+}
+
+/** Saves the untouched field `name` in the draft, because its default may differ on resuming. */
+function usePinnedValue({ getValues, setValue }, name, isPinned) {
+  useEffect(() => {
+    if (isPinned) setValue(name, getValues(name));
+  }, [getValues, isPinned, name, setValue]);
+}
+
+/** The editor's draft of `memory`. `preview` is the memory as it will be once saved. */
+export function useMemoryEditor(memory, { isNew, onSaved }) {
+  const outbox = useOutbox();
+  const { files } = useServices();
+  const queuedWrites = useMemoryWrites(memory.id);
+  const draftKeys = getMemoryDraftKeys(memory, { isNew });
+  const [edits, setEdits, clearEdits] = useDraft(draftKeys.edits, NO_EDITS);
+  const form = useDraftForm(draftKeys.fields, {
+    resolver: yupResolver(memoryFormSchema),
+    defaultValues: buildFormValues(memory),
+  });
+  const { isDirty, dirtyFields } = form.formState;
+  const editWrites = buildEditWrites(memory, edits);
+  const hasChanges = isDirty || editWrites.length > 0;
+
+  usePinnedValue(form, "date", isNew && hasChanges);
+  usePinnedValue(form, "baseText", Boolean(dirtyFields.text));
+
+  function clearDraft() {
+    return Promise.all([form.clearDraft(), clearEdits()]);
+  }
+
+  async function saveValues(values) {
+    const titledMemory = { ...memory, title: values.title };
+    const writes = [
+      ...buildFieldWrites(form, titledMemory, values, isNew),
+      ...buildEditWrites(titledMemory, edits),
+    ];
+    const removedUploads = queuedWrites.filter(({ recordKey }) =>
+      edits.removedAttachmentIds.includes(recordKey),
+    );
+    await Promise.all(removedUploads.map(({ id }) => outbox.discard(id)));
+    await Promise.all(writes.map(outbox.enqueue));
+    onSaved();
+    await clearDraft();
+  }
+
+  async function discardDraft() {
+    await clearDraft();
+    await Promise.all(listEditFiles(edits).map((file) => files.remove(file)));
+  }
+
+  // Deleting a first recording is no change, so it cannot remove one that the partner adds.
+  function setVoice(file) {
+    const voice = file || memory.voice ? { file } : null;
+    setEdits((current) => ({ ...current, voice }));
+  }
+
+  return {
+    form,
+    preview: editWrites.reduce(applyMemoryWrite, memory),
+    hasChanges,
+    edits,
+    setEdits,
+    setVoice,
+    changeExpense: (change) =>
+      setEdits((current) => changeExpense(current, change)),
+    saveMemory: form.handleSubmit(saveValues),
+    discardDraft,
+  };
+}
