@@ -7,5 +7,3 @@ import { picker } from "./picker.js";
 export async function createMediaServices() {
   return { files: await createFiles(), gallery, images, permissions, picker };
 }
-
-export const mediaServices = {};

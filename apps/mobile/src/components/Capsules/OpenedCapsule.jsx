@@ -29,7 +29,7 @@ export function OpenedCapsule({ capsule }) {
               navigation.navigate("MediaViewer", { items: [media] })
             }
             className={
-              media.width >= media.height ? "aspect-[1.33]" : "aspect-[0.8]"
+              media.width >= media.height ? "aspect-4/3" : "aspect-4/5"
             }
           />
         )}

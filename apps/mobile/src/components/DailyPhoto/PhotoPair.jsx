@@ -64,7 +64,7 @@ export function PhotoPair({ day, isToday, isLarge }) {
     await removePhoto();
   }
 
-  const cellStyle = tw(isLarge ? "aspect-[1.25]" : "aspect-[1.35] flex-1");
+  const cellStyle = tw(isLarge ? "aspect-5/4" : "aspect-27/20 flex-1");
   const tileProps = {
     day,
     isToday,

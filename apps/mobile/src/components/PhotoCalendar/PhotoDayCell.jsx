@@ -51,7 +51,7 @@ export function PhotoDayCell({ day, isToday, disabled, onPress }) {
       </View>
       <View
         style={tw(
-          "aspect-[0.75] w-full gap-px overflow-hidden rounded-[10px] bg-soft",
+          "aspect-3/4 w-full gap-px overflow-hidden rounded-[10px] bg-soft",
         )}
       >
         <PhotoHalf photo={day.mine} />
