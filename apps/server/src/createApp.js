@@ -3,10 +3,9 @@ import { except } from "hono/combine";
 import { routePath } from "hono/route";
 import { RESOURCE_ROUTES } from "#api/routes";
 import { ApiError, createNotFoundError } from "#utils/errors";
-import { limitBodySize } from "#utils/request";
+import { parseJsonBody } from "#utils/request";
 
-const MAX_BODY_BYTES = 256 * 1024;
-const PATHS_WITH_OWN_SIZE_LIMIT = ["/media", "/events/import"];
+const NON_JSON_PATHS = ["/auth/token", "/events/import", "/media", "/media/*"];
 
 function handleError(error, c) {
   if (error instanceof ApiError) return c.json(error, error.status);
@@ -28,17 +27,8 @@ export function createApp(services, extraRoutes = []) {
     c.env.outgoing.setHeader("X-Content-Type-Options", "nosniff");
     return next();
   });
-  app.on(
-    ["POST", "PUT", "PATCH", "DELETE"],
-    "*",
-    except(
-      PATHS_WITH_OWN_SIZE_LIMIT,
-      limitBodySize(
-        MAX_BODY_BYTES,
-        "That’s too much to send at once (over 256 KB).",
-      ),
-    ),
-  );
+  app.post("*", except(NON_JSON_PATHS, parseJsonBody));
+  app.on(["PUT", "PATCH", "DELETE"], "*", parseJsonBody);
   for (const routes of [...extraRoutes, ...RESOURCE_ROUTES])
     app.route("/", routes);
   app.notFound((c) => handleError(createNotFoundError(), c));

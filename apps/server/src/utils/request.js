@@ -1,8 +1,13 @@
 import { isUuid } from "@twomorrow/rules";
 import { bodyLimit } from "hono/body-limit";
+import readRawBody from "raw-body";
 import { ValidationError } from "yup";
 import { ApiError, createInputError, createNotFoundError } from "#utils/errors";
 
+const DEFAULT_BODY_LIMIT = {
+  maxBytes: 256 * 1024,
+  message: "That’s too much to send at once (over 256 KB).",
+};
 const MAX_JSON_DEPTH = 8;
 const MAX_JSON_ENTRY_COUNT = 500;
 
@@ -60,11 +65,35 @@ export function parseJson(text) {
   }
 }
 
-export async function readBody(c, schema) {
-  const body = parseJson((await c.req.text()) || "{}");
+/** Buffers the request body, or throws a 413 with `message` as soon as it exceeds `maxBytes`. */
+export async function readBodyBytes(
+  c,
+  { maxBytes, message } = DEFAULT_BODY_LIMIT,
+) {
+  try {
+    return await readRawBody(c.env.incoming, {
+      limit: maxBytes,
+      length: c.req.header("Content-Length"),
+    });
+  } catch (error) {
+    if (error.status === 413) throw new ApiError(413, "too_large", message);
+    throw createInputError("The request was cut off. Please try again.");
+  }
+}
+
+/** Middleware that sets `c.var.body`. An empty body counts as `{}`. */
+export async function parseJsonBody(c, next) {
+  const body = parseJson(String(await readBodyBytes(c)) || "{}");
   if (typeof body !== "object" || body === null || Array.isArray(body)) {
     throw createInputError("The request body must be a JSON object.");
   }
+  checkStructure(body);
+  c.set("body", body);
+  await next();
+}
+
+export function readBody(c, schema) {
+  const { body } = c.var;
   const unknownKey = Object.keys(body).find(
     (key) => !Object.hasOwn(schema.fields, key),
   );

@@ -10,7 +10,12 @@ import {
 import { Hono } from "hono";
 import { exchangeSignInCode, sendSignInCode } from "#api/auth/signIn";
 import { ApiError } from "#utils/errors";
-import { readBody, readClientAddress, validateInput } from "#utils/request";
+import {
+  readBody,
+  readBodyBytes,
+  readClientAddress,
+  validateInput,
+} from "#utils/request";
 
 const codeRequestSchema = emailSchema.shape({
   codeChallenge: createStringField()
@@ -43,7 +48,9 @@ export const authRoutes = new Hono()
   })
   .post("/auth/token", async (c) => {
     try {
-      const form = Object.fromEntries(new URLSearchParams(await c.req.text()));
+      const form = Object.fromEntries(
+        new URLSearchParams(String(await readBodyBytes(c))),
+      );
       const input = validateInput(tokenRequestSchema, form);
       const token = await exchangeSignInCode(c.var.services, {
         code: input.code,
