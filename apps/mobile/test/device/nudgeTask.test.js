@@ -4,12 +4,12 @@ import { stubNativeModules } from "../support/nativeModules";
 jest.mock("expo-constants", () =>
   require("../support/appConfig").createConstantsMock(),
 );
+jest.mock("../../device/secureStorage", () => ({
+  secureStorage: { getItem: jest.fn(async () => '{"token":"stored-token"}') },
+}));
 jest.mock("../../device/widget", () => ({ widget: { clear: jest.fn() } }));
 
 const native = stubNativeModules({
-  ExpoSecureStore: {
-    getValueWithKeyAsync: jest.fn(async () => '{"token":"stored-token"}'),
-  },
   ExpoNotificationScheduler: { scheduleNotificationAsync: jest.fn() },
   ExpoNotificationChannelManager: {},
   ExpoNotificationChannelGroupManager: {},
@@ -26,6 +26,7 @@ const native = stubNativeModules({
 });
 const { BackgroundTaskResult } = require("expo-background-task");
 const { registerNudgeTask } = require("../../device/nudgeTask");
+const { secureStorage } = require("../../device/secureStorage");
 const { widget } = require("../../device/widget");
 const { scheduleNotificationAsync } = native.ExpoNotificationScheduler;
 
@@ -63,7 +64,7 @@ test("an unseen nudge is notified once", async () => {
 });
 
 test("the task makes no request when nobody is signed in", async () => {
-  native.ExpoSecureStore.getValueWithKeyAsync.mockResolvedValueOnce(null);
+  secureStorage.getItem.mockResolvedValueOnce(null);
   expect(await runTask({})).toEqual({
     result: BackgroundTaskResult.Success,
     requests: [],

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { File } from "expo-file-system";
 import { Share } from "react-native";
@@ -56,6 +57,12 @@ describe("secureStorage", () => {
     await secureStorage.setItem("session", "value");
     expect(await secureStorage.getItem("session")).toBe("value");
     await secureStorage.removeItem("session");
+    expect(await secureStorage.getItem("session")).toBeNull();
+  });
+
+  test("ignores what the keychain kept from an earlier install", async () => {
+    await secureStorage.setItem("session", "value");
+    await AsyncStorage.clear();
     expect(await secureStorage.getItem("session")).toBeNull();
   });
 

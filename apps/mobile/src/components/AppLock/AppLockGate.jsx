@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { Keyboard } from "react-native";
 import { LockCover } from "#components/AppLock/LockCover";
 import { useAppLock } from "#hooks/useAppLock";
 
@@ -6,7 +7,9 @@ export function AppLockGate({ children }) {
   const { isLocked, isCovered, hasUnlocked, unlock } = useAppLock();
 
   useEffect(() => {
-    if (isLocked) unlock();
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    unlock();
   }, [isLocked, unlock]);
 
   // After the first unlock the screens stay mounted under the cover, so that no form loses its text.

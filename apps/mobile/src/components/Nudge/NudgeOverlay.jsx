@@ -5,7 +5,6 @@ import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AvatarBadge } from "#components/Avatar/AvatarBadge";
-import { Button } from "#components/ui/Button";
 import { Gradient } from "#components/ui/Gradient";
 import { IconButton } from "#components/ui/IconButton";
 import { Reveal } from "#components/ui/Reveal";
@@ -31,32 +30,31 @@ function NudgeCard({ nudge, onClose }) {
   }, []);
 
   return (
-    <Gradient className="gap-3 rounded-card bg-brand p-4 shadow-card">
-      <View style={tw("flex-row items-center gap-3")}>
-        <AvatarBadge avatar={partner.avatar} size={52} />
-        <View role="alert" style={tw("flex-1")}>
-          <Text variant="subheading" className="text-on-brand">
-            {title}
-          </Text>
-          <Text variant="caption" className="text-on-brand">
-            {isRecent ? "Just now" : formatDateTime(nudge.sentAt)}
-          </Text>
-        </View>
-        <IconButton
-          icon={X}
-          label="Dismiss"
-          variant="plain"
-          color="on-brand"
-          onPress={onClose}
-        />
+    <Gradient className="flex-row items-center rounded-card bg-brand py-2 pl-3 pr-1 shadow-card">
+      <AvatarBadge avatar={partner.avatar} size={44} />
+      <View role="alert" style={tw("flex-1 px-3")}>
+        <Text variant="strong" className="text-on-brand">
+          {title}
+        </Text>
+        <Text variant="caption" className="text-on-brand">
+          {isRecent ? "Just now" : formatDateTime(nudge.sentAt)}
+        </Text>
       </View>
-      <Button
-        small
-        variant="inverse"
+      <IconButton
+        fill
         icon={Heart}
         label="Send one back"
-        loading={isPending}
+        color="magenta"
+        className="rounded-full bg-white"
+        disabled={isPending}
         onPress={() => sendNudge(undefined, { onSuccess: onClose })}
+      />
+      <IconButton
+        icon={X}
+        label="Dismiss"
+        variant="plain"
+        color="on-brand"
+        onPress={onClose}
       />
     </Gradient>
   );
@@ -69,7 +67,9 @@ export function NudgeOverlay() {
   const { nudge, markSeen } = useUnseenNudge();
   if (!nudge) return null;
   return (
-    <View style={[tw("absolute w-full max-w-2xl self-center p-3"), { top }]}>
+    <View
+      style={[tw("absolute w-full max-w-2xl self-center px-3 pt-1.5"), { top }]}
+    >
       <Reveal key={nudge.id} spring>
         <NudgeCard nudge={nudge} onClose={markSeen} />
       </Reveal>

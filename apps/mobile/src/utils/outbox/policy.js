@@ -60,9 +60,9 @@ export function selectEntriesToDiscard(entries, entry) {
 
 /** @returns {"drop" | "fail" | "waitForNetwork" | "backOff"} */
 export function getFailureAction(entry, error, isOnline) {
-  const isEditOfDeletedRecord =
-    error.status === 404 && entry.method !== "POST" && !entry.file;
-  if (isEditOfDeletedRecord) return "drop";
+  const isEdit = entry.method !== "POST" && !entry.isCreate && !entry.file;
+  // An edit that races a delete loses.
+  if (isEdit && error.status === 404) return "drop";
   if (isRefusal(error) || error.code === STORAGE_FULL_CODE) return "fail";
   if (!isOnline) return "waitForNetwork";
   if (needsUpload(entry) && entry.retryCount >= MAX_UPLOAD_RETRY_COUNT) {
