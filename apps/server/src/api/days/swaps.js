@@ -78,7 +78,7 @@ export async function swapForPremiumQuestion(tx, lockedViewer, dayId) {
     const message = "There’s no new deeper question for you two just now.";
     throw createConflictError("no_question_left", message);
   }
-  await issueQuestion(tx, viewer, question, context);
+  await issueQuestion(tx, viewer.couple, question, context);
   await publishSwap(tx, viewer);
   return getDay(tx, viewer, dayId);
 }
