@@ -16,7 +16,7 @@ export default function EmailChangeScreen({ navigation }) {
     <EmailStep
       title="Change e-mail"
       heading="What’s your new address?"
-      message={`You sign in with ${me.email}. That stays so until you enter the code we send to the new one.`}
+      message={`You sign in with ${me.email}. It changes once you enter the code we send to the new one.`}
       onSubmit={requestCode}
     />
   );

@@ -16,7 +16,7 @@ export function Text({ variant = "body", className, style, ...props }) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[tw("text-ink", VARIANTS[variant], className), style]}
+      style={[tw("min-w-0 text-ink", VARIANTS[variant], className), style]}
       {...props}
     />
   );

@@ -1,11 +1,15 @@
+import { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { Toaster } from "sonner-native";
 import { useTw } from "#hooks/useTw";
+
+const ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 
 export function ToastHost() {
   const tw = useTw();
   return (
     <Toaster
       theme="system"
+      animation={ANIMATION}
       position="top-center"
       visibleToasts={2}
       toastOptions={{
