@@ -8,7 +8,7 @@ import { useQuiz } from "#hooks/useQuiz";
 import { formatDayMonth } from "#utils/format";
 
 function describeProgress(quiz, partnerName, today) {
-  if (!quiz) return "The two of you, in words and on a map";
+  if (!quiz) return "A map of you two";
   if (quiz.state === "finished")
     return `Retake from ${formatDayMonth(quiz.retakeOn, today)}`;
   if (quiz.state === "waiting") return "Your part is done";
@@ -17,7 +17,7 @@ function describeProgress(quiz, partnerName, today) {
     return `${answerCount} of ${quiz.statements.length} answered`;
   return quiz.partnerSubmitted
     ? `${partnerName} has finished. Your turn.`
-    : "Five minutes each, ready when you are";
+    : "Five minutes each";
 }
 
 export function QuizCard() {

@@ -21,7 +21,7 @@ export function QuizIntro({ quiz }) {
         <ListRow
           icon={Clock}
           title={`${quiz.statements.length} statements, five minutes`}
-          subtitle="Stop whenever you like. Your place is kept."
+          subtitle="Pause any time. Your place is kept."
         />
         <ListRow
           icon={Lock}

@@ -57,7 +57,7 @@ export function QuizSteps({ quiz }) {
         <Reveal key={statement.id}>
           <Card>
             <Text variant="label" numberOfLines={1}>
-              As if to {partner.name}
+              You, speaking to {partner.name}
             </Text>
             <Text
               variant="heading"

@@ -2,19 +2,11 @@ import { View } from "react-native";
 import { Text } from "#components/ui/Text";
 import { useMembers } from "#hooks/useMembers";
 import { useTw } from "#hooks/useTw";
-
-function formatChange(change) {
-  if (change === 0) return "same";
-  return change > 0 ? `+${change}` : `−${-change}`;
-}
-
-function describeRow({ label, scores, changes }, members) {
-  const cells = members.map(({ key, name }) => {
-    const change = changes ? ` (${formatChange(changes[key])})` : "";
-    return `${name} ${scores[key]}${change}`;
-  });
-  return `${label}: ${cells.join(", ")}`;
-}
+import {
+  describeLargestChange,
+  describeScores,
+  formatChange,
+} from "./scoreTexts.js";
 
 function ScoreCell({ score, change }) {
   const tw = useTw();
@@ -23,16 +15,9 @@ function ScoreCell({ score, change }) {
       <Text variant="strong" className="min-w-7">
         {score}
       </Text>
-      {change !== undefined && (
-        <View
-          style={tw("rounded-full px-1.5 py-0.5", change !== 0 && "bg-soft")}
-        >
-          <Text
-            className={[
-              "text-label",
-              change === 0 ? "text-muted" : "font-black text-accent",
-            ]}
-          >
+      {Boolean(change) && (
+        <View style={tw("rounded-full bg-soft px-1.5 py-0.5")}>
+          <Text className="font-black text-label text-accent">
             {formatChange(change)}
           </Text>
         </View>
@@ -47,6 +32,9 @@ export function ScoreTable({ traits }) {
   const members = useMembers();
   return (
     <View>
+      {traits[0].changes && (
+        <Text className="pb-2">{describeLargestChange(traits, members)}</Text>
+      )}
       <View aria-hidden style={tw("flex-row pb-1")}>
         <View style={tw("flex-4")} />
         {members.map(({ key, name }) => (
@@ -65,7 +53,7 @@ export function ScoreTable({ traits }) {
           key={trait.id}
           accessible
           role="group"
-          aria-label={describeRow(trait, members)}
+          aria-label={describeScores(trait, members)}
           style={tw("flex-row items-center border-t border-line py-2")}
         >
           <Text className="flex-4 text-caption">{trait.label}</Text>

@@ -42,8 +42,8 @@ export function OpenRound({ round }) {
           />
         ))}
       </View>
-      <View style={tw("-mb-1 flex-row items-center gap-2.5")}>
-        <AvatarBadge avatar={partner.avatar} />
+      <View style={tw("-mb-1 flex-row items-center gap-2")}>
+        <AvatarBadge avatar={partner.avatar} size={32} />
         <Text variant="caption" aria-live="polite" className="flex-1">
           {describeOpenRound(round, partner.name)}
         </Text>

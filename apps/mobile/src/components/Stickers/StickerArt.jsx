@@ -2,18 +2,20 @@ import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 import { Ribbon } from "#components/Stickers/art/ornaments";
 import { useThemeColors } from "#hooks/useThemeColors";
+import { useTw } from "#hooks/useTw";
 import { buildUnearnedPalette, EARNED_PALETTE } from "./art/palette.js";
 import { STICKER_DESIGNS } from "./stickerDesigns.js";
 
-export function StickerArt({ sticker, size }) {
+export function StickerArt({ sticker, className }) {
+  const tw = useTw();
   const colors = useThemeColors();
   const palette = sticker.earnedOn
     ? EARNED_PALETTE
     : buildUnearnedPalette(colors);
   const { art, ribbon } = STICKER_DESIGNS[sticker.code];
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="-61 -61 122 122">
+    <View aria-hidden style={tw("aspect-square w-full", className)}>
+      <Svg width="100%" height="100%" viewBox="-61 -61 122 122">
         <G transform={`rotate(${art.angle})`} strokeLinejoin="round">
           <Path
             d={art.outline}

@@ -11,10 +11,10 @@ export function StickerCelebration() {
     <Celebration
       visible
       title={title}
-      message={`${message} This sticker is now in your album.`}
+      message={`${message}\n\nA new sticker for your album.`}
       onClose={markSeen}
     >
-      <StickerArt sticker={sticker} size={260} />
+      <StickerArt sticker={sticker} className="max-w-64" />
     </Celebration>
   );
 }

@@ -19,10 +19,10 @@ export function StickerTile({ sticker }) {
     <>
       <Touchable
         aria-label={`${title}, ${status}`}
-        className="w-28 items-center"
+        className="w-[33%] items-center px-0.5"
         onPress={() => setIsOpen(true)}
       >
-        <StickerArt sticker={sticker} size={104} />
+        <StickerArt sticker={sticker} className="max-w-32" />
         <Text
           className={[
             "mt-1 text-center font-bold text-caption",
@@ -37,7 +37,7 @@ export function StickerTile({ sticker }) {
       </Touchable>
       <Dialog visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <View style={tw("items-center gap-2 pb-2")}>
-          <StickerArt sticker={sticker} size={220} />
+          <StickerArt sticker={sticker} className="max-w-56" />
           <Text className="text-center">
             {sticker.earnedOn
               ? message

@@ -9,13 +9,13 @@ import { useTodoActions } from "#hooks/useTodos";
 
 export function TodoComposer() {
   const { addTodo } = useTodoActions();
-  const { control, formState, handleSubmit, reset, clearDraft } = useDraftForm(
-    "todo",
-    {
+  const { control, formState, handleSubmit, reset, setFocus, clearDraft } =
+    useDraftForm("todo", {
       resolver: yupResolver(todoSchema),
       defaultValues: { text: "" },
-    },
-  );
+    });
+
+  const { isDirty: hasText, isSubmitSuccessful } = formState;
 
   const submitTodo = handleSubmit(({ text }) => {
     addTodo(text);
@@ -23,8 +23,8 @@ export function TodoComposer() {
   });
 
   useEffect(() => {
-    if (formState.isSubmitSuccessful) reset();
-  }, [formState.isSubmitSuccessful, reset]);
+    if (isSubmitSuccessful) reset();
+  }, [isSubmitSuccessful, reset]);
 
   return (
     <FormField
@@ -35,15 +35,15 @@ export function TodoComposer() {
       placeholder="Add a to-do"
       className="px-4 pb-2 pt-1"
       enterKeyHint="done"
-      submitBehavior="submit"
-      onSubmitEditing={submitTodo}
+      submitBehavior={hasText ? "submit" : "blurAndSubmit"}
+      onSubmitEditing={hasText ? submitTodo : undefined}
       trailing={
         <IconButton
           icon={Plus}
           label="Add to-do"
           variant="soft"
           className="mr-0.5 rounded-xl"
-          onPress={submitTodo}
+          onPress={hasText ? submitTodo : () => setFocus("text")}
         />
       }
     />
