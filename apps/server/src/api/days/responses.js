@@ -23,11 +23,14 @@ async function saveResponse(tx, viewer, dayId, column, value) {
 }
 
 /** A null `reaction` removes it. */
-export function saveReaction(tx, viewer, dayId, reaction) {
+export function saveReaction(tx, viewer, dayId, { reaction }) {
   return saveResponse(tx, viewer, dayId, "reaction", reaction);
 }
 
-/** A null `text` removes the reply. */
-export function saveReply(tx, viewer, dayId, text) {
+export function saveReply(tx, viewer, dayId, { text }) {
   return saveResponse(tx, viewer, dayId, "reply", viewer.sealer.seal(text));
+}
+
+export function deleteReply(tx, viewer, dayId) {
+  return saveResponse(tx, viewer, dayId, "reply", null);
 }

@@ -9,21 +9,13 @@ import { Hono } from "hono";
 import { submitAnswer } from "#api/days/answers";
 import { getArchivePage, getArchiveSummary } from "#api/days/archive";
 import { getDay } from "#api/days/days";
-import { saveReaction, saveReply } from "#api/days/responses";
+import { deleteReply, saveReaction, saveReply } from "#api/days/responses";
 import { ensureRollover } from "#api/days/rollover";
 import { swapForPremiumQuestion } from "#api/days/swaps";
-import { respondToWrite } from "#utils/coupleWrites";
+import { createRecordWriteHandler } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
 import { readCursor } from "#utils/paging";
-import { readBody, readIdParam, readQuery } from "#utils/request";
-
-/** Responds with `applyWrite(tx, viewer, dayId, input)`. */
-function respondToDayWrite(c, applyWrite, input) {
-  const dayId = readIdParam(c);
-  return respondToWrite(c, (tx, viewer) =>
-    applyWrite(tx, viewer, dayId, input),
-  );
-}
+import { readIdParam, readQuery } from "#utils/request";
 
 export const dayRoutes = new Hono()
   .get("/days", requireCouple, async (c) => {
@@ -39,20 +31,28 @@ export const dayRoutes = new Hono()
   .get("/days/:id", requireCouple, async (c) =>
     c.json(await getDay(c.var.db, c.var.viewer, readIdParam(c))),
   )
-  .put("/days/:id/answer", requireCouple, async (c) =>
-    respondToDayWrite(c, submitAnswer, await readBody(c, answerSchema)),
+  .put(
+    "/days/:id/answer",
+    requireCouple,
+    createRecordWriteHandler(submitAnswer, answerSchema),
   )
-  .put("/days/:id/reaction", requireCouple, async (c) => {
-    const { reaction } = await readBody(c, reactionSchema);
-    return respondToDayWrite(c, saveReaction, reaction);
-  })
-  .put("/days/:id/reply", requireCouple, async (c) => {
-    const { text } = await readBody(c, replySchema);
-    return respondToDayWrite(c, saveReply, text);
-  })
-  .delete("/days/:id/reply", requireCouple, (c) =>
-    respondToDayWrite(c, saveReply, null),
+  .put(
+    "/days/:id/reaction",
+    requireCouple,
+    createRecordWriteHandler(saveReaction, reactionSchema),
   )
-  .post("/days/:id/deeper", requireCouple, (c) =>
-    respondToDayWrite(c, swapForPremiumQuestion),
+  .put(
+    "/days/:id/reply",
+    requireCouple,
+    createRecordWriteHandler(saveReply, replySchema),
+  )
+  .delete(
+    "/days/:id/reply",
+    requireCouple,
+    createRecordWriteHandler(deleteReply),
+  )
+  .post(
+    "/days/:id/deeper",
+    requireCouple,
+    createRecordWriteHandler(swapForPremiumQuestion),
   );
