@@ -1,0 +1,92 @@
+import { uploadPicture } from "@twomorrow/dev/media/uploads";
+import { DAY_MS } from "@twomorrow/rules";
+import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import { expectServerImage } from "@twomorrow/test/mediaSteps";
+
+const NOTE = "The morning we missed the ferry on purpose.";
+
+function pressButton({ page }, name) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+test("acceptance 7: a capsule stays hidden until both have tapped", async ({
+  server,
+  couple,
+  openPhone,
+}) => {
+  await couple.sam.post("/capsules", {
+    type: "photo",
+    body: NOTE,
+    openOn: "2027-03-11",
+    mediaKey: await uploadPicture(couple.sam, { scene: "sea" }),
+  });
+  await couple.alex.post("/capsules", {
+    type: "text",
+    body: "Later",
+    openOn: "2028-02-14",
+  });
+  server.clock.advanceBy(DAY_MS);
+  const alex = await openPhone(couple.alex);
+  const sam = await openPhone(couple.sam);
+  await alex.openTab("Connect");
+  await sam.openTab("Connect");
+
+  await pressButton(alex, /^A photo from Sam/);
+  await pressButton(alex, "Open");
+
+  await expect(alex.page.getByText("Your tap is in")).toBeVisible();
+  await expect(alex.page.getByText(NOTE)).toHaveCount(0);
+  await expect(
+    sam.page.getByText("Alex has tapped. Yours opens it."),
+  ).toBeVisible();
+  await checkScreen(alex.page, "capsule-waiting");
+  await checkScreen(sam.page, "capsules-card");
+
+  await pressButton(sam, "Open");
+
+  await expect(alex.page.getByText("You opened it together")).toBeVisible();
+  await checkScreen(alex.page, "capsule-opening");
+  for (const phone of [alex, sam]) {
+    await pressButton(phone, "See it");
+    await expect(phone.page.getByText(NOTE)).toBeVisible();
+    await expectServerImage(phone.page.getByLabel("The capsule’s photo"));
+  }
+  await checkScreen(alex.page, "capsule-opened");
+});
+
+test("a recorded voice note is sealed, and plays on its day", async ({
+  server,
+  couple,
+  openPhone,
+}) => {
+  const alex = await openPhone(couple.alex, { permissions: ["microphone"] });
+  const { page } = alex;
+  await alex.openTab("Connect");
+  await pressButton(alex, "See all capsules");
+  await pressButton(alex, "Seal a capsule");
+  await page.getByRole("tab", { name: "Voice" }).click();
+  await pressButton(alex, "Record a voice note");
+  await expect(page.getByRole("timer")).toHaveText(/0:0[2-9]/);
+  await checkScreen(page, "voice-recording");
+  await pressButton(alex, "Stop recording");
+  await page.getByRole("radio", { name: "Tomorrow" }).click();
+  await checkScreen(page, "capsule-editor");
+  await pressButton(alex, "Seal capsule");
+  await pressButton(alex, "Seal it");
+  await expect(
+    page.getByRole("button", { name: "Sealed until 11 March" }),
+  ).toBeVisible();
+  await checkScreen(page, "capsules");
+
+  server.clock.advanceBy(DAY_MS);
+  const [{ id }] = (await couple.sam.get("/capsules")).capsules;
+  await couple.alex.post(`/capsules/${id}/taps`);
+  await couple.sam.post(`/capsules/${id}/taps`);
+  await pressButton(alex, "Listen to it");
+  await pressButton(alex, "Play voice note");
+
+  await expect(page.getByRole("slider")).not.toHaveAttribute(
+    "aria-valuenow",
+    "0",
+  );
+});
