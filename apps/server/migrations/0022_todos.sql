@@ -6,7 +6,8 @@ CREATE TABLE todos (
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL,
   field_versions jsonb NOT NULL DEFAULT '{}',
-  text sealed NOT NULL,
+  -- Null once the account that wrote it is deleted.
+  text sealed,
   assignee_id uuid REFERENCES users ON DELETE SET NULL,
   done_at timestamptz,
   -- Versioned like any other field, so that deleting and undoing merge in any order.

@@ -89,7 +89,7 @@ function LegendItem({ member }) {
   const colors = useThemeColors();
   const { stroke, dashes } = SERIES_STYLES[member.key];
   return (
-    <View style={tw("shrink flex-row items-center gap-2")}>
+    <View style={tw("flex-row items-center gap-2")}>
       <Svg width={29} height={4}>
         <Line
           x1={2}
@@ -102,7 +102,7 @@ function LegendItem({ member }) {
           strokeLinecap="round"
         />
       </Svg>
-      <Text numberOfLines={1} className="max-w-36 font-bold text-caption">
+      <Text numberOfLines={1} className="max-w-32 font-bold text-caption">
         {member.name}
       </Text>
     </View>
@@ -151,7 +151,7 @@ export function AttitudeRadar({ traits }) {
           ))}
         </Svg>
       </View>
-      <View style={tw("flex-row justify-center gap-5")}>
+      <View style={tw("flex-row flex-wrap justify-center gap-x-5")}>
         {members.map((member) => (
           <LegendItem key={member.key} member={member} />
         ))}

@@ -4,16 +4,18 @@ import { StickerArt } from "#components/Stickers/StickerArt";
 import { Dialog } from "#components/ui/Dialog";
 import { Text } from "#components/ui/Text";
 import { Touchable } from "#components/ui/Touchable";
+import { useLocalDate } from "#hooks/useNow";
 import { useTw } from "#hooks/useTw";
-import { formatDate } from "#utils/format";
+import { formatDayMonth } from "#utils/format";
 import { STICKER_DESIGNS } from "./stickerDesigns.js";
 
 export function StickerTile({ sticker }) {
   const tw = useTw();
+  const today = useLocalDate();
   const [isOpen, setIsOpen] = useState(false);
   const { title, message, describeRemaining } = STICKER_DESIGNS[sticker.code];
   const status = sticker.earnedOn
-    ? formatDate(sticker.earnedOn)
+    ? formatDayMonth(sticker.earnedOn, today)
     : `${sticker.progress} of ${sticker.target}`;
   return (
     <>

@@ -7,10 +7,9 @@ import {
   submitResponse,
 } from "#api/rounds/responses";
 import { listFinishedRounds } from "#api/rounds/rounds";
-import { respondToWrite } from "#utils/coupleWrites";
+import { createRecordWriteHandler } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
 import { readCursor } from "#utils/paging";
-import { readBody, readIdParam } from "#utils/request";
 
 const MAX_ROUND_NUMBER = 2 ** 31 - 1;
 const CURSOR_FIELDS = {
@@ -25,18 +24,14 @@ export const roundRoutes = new Hono()
   .get("/rounds/current", requireCouple, async (c) => {
     return c.json(await getCurrentRound(c.var.db, c.var.viewer));
   })
-  .put("/rounds/:id/response", requireCouple, async (c) => {
-    const id = readIdParam(c);
-    const input = await readBody(c, roundResponseSchema);
-    return respondToWrite(c, (tx, viewer) =>
-      submitResponse(tx, viewer, id, input),
-    );
-  })
-  .put("/rounds/:id/seen", requireCouple, (c) => {
-    const id = readIdParam(c);
-    return respondToWrite(c, (tx, viewer) => markRevealSeen(tx, viewer, id));
-  })
-  .post("/rounds/:id/skip", requireCouple, (c) => {
-    const id = readIdParam(c);
-    return respondToWrite(c, (tx, viewer) => skipRound(tx, viewer, id));
-  });
+  .put(
+    "/rounds/:id/response",
+    requireCouple,
+    createRecordWriteHandler(submitResponse, roundResponseSchema),
+  )
+  .put(
+    "/rounds/:id/seen",
+    requireCouple,
+    createRecordWriteHandler(markRevealSeen),
+  )
+  .post("/rounds/:id/skip", requireCouple, createRecordWriteHandler(skipRound));

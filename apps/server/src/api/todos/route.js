@@ -13,10 +13,12 @@ import {
   restoreTodo,
   updateTodo,
 } from "#api/todos/todos";
-import { respondToWrite } from "#utils/coupleWrites";
+import {
+  createRecordWriteHandler,
+  createWriteHandler,
+} from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
 import { readCursor } from "#utils/paging";
-import { readBody, readIdParam } from "#utils/request";
 
 const CURSOR_FIELDS = {
   done: createBooleanField().required(),
@@ -29,22 +31,15 @@ export const todoRoutes = new Hono()
     const cursor = readCursor(c, CURSOR_FIELDS);
     return c.json(await listTodos(c.var.db, c.var.viewer, cursor));
   })
-  .post("/todos", requireCouple, async (c) => {
-    const input = await readBody(c, todoSchema);
-    return respondToWrite(c, (tx, viewer) => createTodo(tx, viewer, input));
-  })
-  .patch("/todos/:id", requireCouple, async (c) => {
-    const id = readIdParam(c);
-    const changes = await readBody(c, todoChangesSchema);
-    return respondToWrite(c, (tx, viewer) =>
-      updateTodo(tx, viewer, id, changes),
-    );
-  })
-  .delete("/todos/:id", requireCouple, (c) => {
-    const id = readIdParam(c);
-    return respondToWrite(c, (tx, viewer) => deleteTodo(tx, viewer, id));
-  })
-  .post("/todos/:id/restore", requireCouple, (c) => {
-    const id = readIdParam(c);
-    return respondToWrite(c, (tx, viewer) => restoreTodo(tx, viewer, id));
-  });
+  .post("/todos", requireCouple, createWriteHandler(createTodo, todoSchema))
+  .patch(
+    "/todos/:id",
+    requireCouple,
+    createRecordWriteHandler(updateTodo, todoChangesSchema),
+  )
+  .delete("/todos/:id", requireCouple, createRecordWriteHandler(deleteTodo))
+  .post(
+    "/todos/:id/restore",
+    requireCouple,
+    createRecordWriteHandler(restoreTodo),
+  );

@@ -4,7 +4,7 @@ import { Cloud, Heart } from "#components/Stickers/art/ornaments";
 export function BalloonScene({ palette }) {
   return (
     <G>
-      <Rect x={-37} y={-37} width={74} height={74} rx={3} fill={palette.sky} />
+      <Rect x={-37} y={-37} width={74} height={74} fill={palette.sky} />
       <Circle cx={27} cy={-27} r={6} fill={palette.cream} />
       <Path d="M-37 37V17Q-22 7-4 24Q18 8 37 14V37Z" fill={palette.mint} />
       <Cloud x={-24} y={2} scale={0.9} fill={palette.paper} />

@@ -56,9 +56,9 @@ export function Ribbon({ palette, color, text }) {
   return (
     <G>
       <Rect
-        x={-39}
+        x={-41}
         y={26}
-        width={78}
+        width={82}
         height={22}
         rx={11}
         fill={palette[color]}
@@ -69,7 +69,7 @@ export function Ribbon({ palette, color, text }) {
         y={41}
         textAnchor="middle"
         fontFamily={FONT_FAMILIES.black}
-        fontSize={11}
+        fontSize={10.5}
         fill={palette.paper}
       >
         {text}
