@@ -1,0 +1,19 @@
+import { unzipSync } from "fflate";
+
+/** Downloads `user`'s export. `files` maps each path in the ZIP to its bytes. */
+export async function downloadArchive(user, requestBody) {
+  const { url } = await user.post("/export", requestBody);
+  const zipBytes = new Uint8Array(await (await fetch(url)).arrayBuffer());
+  const files = new Map(
+    Object.entries(unzipSync(zipBytes)).map(([path, bytes]) => [
+      path,
+      Buffer.from(bytes),
+    ]),
+  );
+  return {
+    files,
+    records: JSON.parse(files.get("data.json")),
+    diaryHtml: files.get("diary.html").toString(),
+    allText: [...files].flat().join("\n"),
+  };
+}

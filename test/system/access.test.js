@@ -1,0 +1,189 @@
+import { isUuid } from "@twomorrow/rules";
+import { beforeAll, describe, expect, test } from "vitest";
+import { MARKER } from "../support/markedContent.js";
+import { createPopulatedCouple } from "../support/populatedCouple.js";
+import {
+  buildRequest,
+  listRoutes,
+  REQUEST_BUILDERS,
+  sendRequest,
+} from "../support/routeRequests.js";
+import { createCouple, createUser } from "../support/server.js";
+import { setUpSuiteServer } from "../support/suiteServer.js";
+
+// A route that is in none of these lists must require a couple.
+const PUBLIC_ROUTES = ["GET /health", "POST /auth/code", "POST /auth/token"];
+const SIGNED_ROUTES = [
+  "GET /media/:key/:fileName",
+  "GET /export/:coupleId/:scope",
+];
+const SESSION_ROUTES = [
+  "GET /me",
+  "PATCH /me",
+  "DELETE /me",
+  "POST /me/email/code",
+  "PUT /me/email",
+  "GET /sessions",
+  "DELETE /sessions/current",
+  "DELETE /sessions/others",
+  "DELETE /sessions/:id",
+  "GET /couple/invite",
+  "POST /couple/invite",
+  "POST /couple/join",
+  "POST /export",
+];
+const COUPLE_ROUTES = listRoutes().filter(
+  (route) =>
+    ![...PUBLIC_ROUTES, ...SIGNED_ROUTES, ...SESSION_ROUTES].includes(route),
+);
+
+const server = setUpSuiteServer();
+
+// A list that is not scoped to its couple would return this content.
+beforeAll(() => createPopulatedCouple(server));
+
+/** Builds a valid request of a new couple, for the tests of one `describe` block. */
+function setUpRequest(route) {
+  const context = {};
+  beforeAll(async () => {
+    context.couple = await createCouple(server);
+    context.request = await buildRequest(route, context.couple, server);
+    context.sendAs = (sender) => sendRequest({ ...context.request, sender });
+  });
+  return context;
+}
+
+async function expectNothingForAnotherCouple({ couple, request }) {
+  // The other couple's own valid request, aimed at this couple's record.
+  const route = `${request.method} ${request.pattern}`;
+  const otherRequest = await buildRequest(
+    route,
+    await createCouple(server),
+    server,
+  );
+  const { status, body } = await sendRequest({
+    ...otherRequest,
+    params: request.params,
+    query: request.query,
+  });
+
+  const hasRecordId = Object.values(request.params ?? {}).some(isUuid);
+  if (hasRecordId) expect(status).toBe(404);
+  for (const privateText of [
+    couple.coupleId,
+    couple.alex.id,
+    couple.alex.email,
+  ]) {
+    expect(JSON.stringify(body)).not.toContain(privateText);
+  }
+}
+
+test.each(COUPLE_ROUTES.filter((route) => route.startsWith("GET")))(
+  "%s shows a new couple no content",
+  async (route) => {
+    const request = await buildRequest(
+      route,
+      await createCouple(server),
+      server,
+    );
+    const { alex: sender } = await createCouple(server);
+
+    const { body } = await sendRequest({ ...request, sender });
+
+    expect(JSON.stringify(body)).not.toContain(MARKER);
+  },
+);
+
+test("another couple's id cannot be exported", async () => {
+  const { coupleId } = await createCouple(server);
+  const { alex } = await createCouple(server);
+
+  expect((await alex.request("POST", "/export", { coupleId })).status).toBe(
+    404,
+  );
+});
+
+test("every route of the router has a request builder", () => {
+  expect(Object.keys(REQUEST_BUILDERS).sort()).toEqual(listRoutes().sort());
+});
+
+test.each(listRoutes())("%s succeeds for its owner", async (route) => {
+  const request = await buildRequest(route, await createCouple(server), server);
+
+  expect(await sendRequest(request)).toMatchObject({ status: 200 });
+});
+
+describe.each([...SESSION_ROUTES, ...COUPLE_ROUTES])("%s", (route) => {
+  const context = setUpRequest(route);
+
+  test("is a 401 without a session", async () => {
+    expect((await context.sendAs(server.anonymous)).status).toBe(401);
+  });
+
+  test("gives another couple nothing", () =>
+    expectNothingForAnotherCouple(context));
+
+  if (COUPLE_ROUTES.includes(route)) {
+    test("is a 403 for an unpaired user", async () => {
+      expect((await context.sendAs(await createUser(server))).status).toBe(403);
+    });
+
+    test("is a 403 for an ex-partner", async () => {
+      await context.couple.alex.delete("/couple");
+
+      expect((await context.sendAs(context.couple.sam)).status).toBe(403);
+    });
+  } else {
+    test("gives an unpaired user and an ex-partner nothing", async () => {
+      const { alex, sam } = context.couple;
+      await alex.delete("/couple");
+
+      for (const sender of [await createUser(server), sam]) {
+        const { status, body } = await context.sendAs(sender);
+        expect(status).toBeOneOf(
+          context.request.params ? [404] : [200, 400, 404, 409],
+        );
+        expect(JSON.stringify(body)).not.toContain(alex.email);
+      }
+      expect((await alex.get("/me")).email).toBe(alex.email);
+    });
+  }
+});
+
+describe.each(SIGNED_ROUTES)("%s", (route) => {
+  const context = setUpRequest(route);
+
+  test.each(["session", "expires", "signature"])(
+    "is a 404 with a changed %s",
+    async (name) => {
+      const url = new URL(context.request.signedUrl);
+      url.searchParams.set(name, `${url.searchParams.get(name)}0`);
+
+      expect((await fetch(url)).status).toBe(404);
+    },
+  );
+
+  test("is a 404 with a session but no signature", async () => {
+    const { pathname } = new URL(context.request.signedUrl);
+
+    for (const sender of [
+      await createUser(server),
+      (await createCouple(server)).alex,
+    ]) {
+      expect((await sender.request("GET", pathname)).status).toBe(404);
+    }
+  });
+
+  test("is a 404 once it has expired", async () => {
+    const url = new URL(context.request.signedUrl);
+    server.clock.setTime(Number(url.searchParams.get("expires")));
+
+    expect((await fetch(url)).status).toBe(404);
+  });
+
+  test("is a 404 after unpairing", async () => {
+    await context.couple.sam.delete("/couple");
+
+    expect((await fetch(context.request.signedUrl)).status).toBe(404);
+  });
+});
