@@ -24,7 +24,7 @@ test("a routine made offline shows at once and reaches the partner", async ({
 }) => {
   const { page } = alex;
   await openCalendar(sam);
-  await sam.page.getByRole("radio", { name: "Agenda" }).click();
+  await pressButton(sam.page, "Show the agenda");
   await expect(sam.page.getByText("Wide open")).toBeVisible();
   await checkScreen(sam.page, "calendar-empty");
   await openCalendar(alex);
@@ -101,7 +101,7 @@ test("one occurrence of a routine is moved and another skipped", async ({
   await pressButton(page, "Date night");
   await pressButton(page, "Skip this one");
   await expect(page.getByText("Nothing planned")).toBeVisible();
-  await page.getByRole("radio", { name: "Agenda" }).click();
+  await pressButton(page, "Show the agenda");
   await checkScreen(page, "calendar-agenda");
 
   const { occurrences } = await couple.sam.get(

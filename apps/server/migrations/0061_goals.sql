@@ -4,7 +4,7 @@ CREATE TABLE goals (
   id uuid PRIMARY KEY,
   couple_id uuid NOT NULL REFERENCES couples ON DELETE CASCADE,
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  title sealed NOT NULL,
+  title sealed,
   target_cents bigint NOT NULL CHECK (target_cents > 0),
   currency text NOT NULL,
   reached boolean NOT NULL DEFAULT false,

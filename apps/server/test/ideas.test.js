@@ -105,6 +105,15 @@ test.each([
   },
 );
 
+test("an invitation that the importer declined blocks nothing", async () => {
+  await importFile(
+    sam,
+    readCalendarFixture("google").replace("ACCEPTED", "DECLINED"),
+  );
+
+  expect(await listGapHours("2027-03-12")).toEqual(["08:00-23:00"]);
+});
+
 test("gaps lie where both partners are awake", async () => {
   await sam.patch("/me", { tz: "America/New_York" });
 

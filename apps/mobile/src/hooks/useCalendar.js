@@ -1,33 +1,29 @@
 import { useQueries } from "@tanstack/react-query";
+import { useCallback } from "react";
 import { useApi } from "#hooks/useApi";
 import { usePendingWrites } from "#hooks/usePendingWrites";
 import { getMonthRange, groupByDate } from "#utils/calendar/days";
 import { applyCalendarWrites } from "#utils/calendar/eventWrites";
+import { addMonths } from "#utils/months";
 
 const EMPTY_CALENDAR = { events: [], occurrences: [] };
 
-/**
- * The occurrences of `months` (YYYY-MM) by date, with pending writes applied. Each month is cached
- * on its own; `unloadedQuery` is the first one that has no data yet.
- */
-export function useCalendar(months) {
-  const api = useApi();
-  const writes = usePendingWrites(["event", "eventSkip"]);
-  const queries = useQueries({
-    queries: months.map((month) => ({
-      queryKey: ["events", month],
-      async queryFn({ signal }) {
-        const { data } = await api.get("/events", {
-          params: getMonthRange(month),
-          signal,
-        });
-        return data;
-      },
-    })),
-  });
+function buildMonthQuery(api, month) {
+  return {
+    queryKey: ["events", month],
+    async queryFn({ signal }) {
+      const { data } = await api.get("/events", {
+        params: getMonthRange(month),
+        signal,
+      });
+      return data;
+    },
+  };
+}
 
+function combineMonths(queries, firstMonth, writes) {
   const monthGroups = queries.map(({ data = EMPTY_CALENDAR }, index) => {
-    const range = getMonthRange(months[index]);
+    const range = getMonthRange(addMonths(firstMonth, index));
     return groupByDate(applyCalendarWrites(data, writes, range), range);
   });
   return {
@@ -35,4 +31,22 @@ export function useCalendar(months) {
     unloadedQuery: queries.find(({ data }) => data === undefined),
     isTruncated: queries.some(({ data }) => data?.truncated),
   };
+}
+
+/**
+ * The occurrences of `monthCount` months from `firstMonth` (YYYY-MM) by date, with pending writes
+ * applied. Each month is cached on its own; `unloadedQuery` is the first that has no data yet.
+ */
+export function useCalendar(firstMonth, monthCount = 1) {
+  const api = useApi();
+  const writes = usePendingWrites(["event", "eventSkip"]);
+  return useQueries({
+    queries: Array.from({ length: monthCount }, (_, index) =>
+      buildMonthQuery(api, addMonths(firstMonth, index)),
+    ),
+    combine: useCallback(
+      (queries) => combineMonths(queries, firstMonth, writes),
+      [firstMonth, writes],
+    ),
+  });
 }

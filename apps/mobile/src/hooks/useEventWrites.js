@@ -39,6 +39,9 @@ export function useEventWrites() {
   return {
     ...writes,
     createRecord,
+    // `meta` lets a month that the event moves into show it before the server replies.
+    updateRecord: (event, changes) =>
+      writes.updateRecord(event, changes, event),
     replaceOccurrence,
     skipOccurrence: (occurrence) => enqueueSkipWrite("PUT", occurrence),
     restoreOccurrence: (occurrence) => enqueueSkipWrite("DELETE", occurrence),

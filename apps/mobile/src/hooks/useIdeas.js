@@ -15,10 +15,12 @@ export function useIdeas() {
     .reduce(applyRecordWrite, [])
     .map(({ gapId }) => gapId);
   const gaps = query.data?.gaps
-    .map((gap) => ({ ...gap, id: `${gap.start}/${gap.end}` }))
-    .filter(
-      ({ id, end }) => new Date(end) > now && !plannedGapIds.includes(id),
-    );
+    .map((gap) => ({
+      ...gap,
+      id: `${gap.start}/${gap.end}`,
+      ideas: gap.ideas.filter(({ end }) => new Date(end) > now),
+    }))
+    .filter(({ id, ideas }) => ideas.length > 0 && !plannedGapIds.includes(id));
 
   /** Adds `idea` to the calendar and returns a function that removes it again. */
   async function planIdea(gap, idea) {

@@ -1,4 +1,5 @@
 import { useIsFetching } from "@tanstack/react-query";
+import { CalendarActions } from "#components/Calendar/CalendarActions";
 import { CalendarPane } from "#components/Calendar/CalendarPane";
 import { GoalsPane } from "#components/Goals/GoalsPane";
 import { IdeasPane } from "#components/Ideas/IdeasPane";
@@ -10,7 +11,12 @@ import { WishesPane } from "#components/Wishes/WishesPane";
 // Each value is also the root of that pane's query keys.
 const SEGMENTS = [
   { value: "todos", label: "To-dos", Pane: TodosPane },
-  { value: "events", label: "Calendar", Pane: CalendarPane },
+  {
+    value: "events",
+    label: "Calendar",
+    Pane: CalendarPane,
+    Actions: CalendarActions,
+  },
   { value: "wishes", label: "Wishlists", Pane: WishesPane },
   { value: "goals", label: "Savings", Pane: GoalsPane },
   { value: "ideas", label: "Ideas", Pane: IdeasPane },
@@ -18,7 +24,7 @@ const SEGMENTS = [
 
 export default function UsScreen({ navigation, route }) {
   const segment = route.params?.segment ?? "todos";
-  const { Pane } = SEGMENTS.find(({ value }) => value === segment);
+  const { Pane, Actions } = SEGMENTS.find(({ value }) => value === segment);
   const refetchCount = useIsFetching({
     queryKey: [segment],
     predicate: (query) => query.state.data !== undefined,
@@ -29,6 +35,7 @@ export default function UsScreen({ navigation, route }) {
       title="Us"
       scroll={false}
       refreshing={refetchCount > 0}
+      actions={Actions && <Actions />}
       header={
         <SegmentedControl
           label="Shared lists"

@@ -6,23 +6,23 @@ import { DayOccurrences } from "#components/Calendar/DayOccurrences";
 import { Button } from "#components/ui/Button";
 import { EmptyState } from "#components/ui/EmptyState";
 import { useCalendar } from "#hooks/useCalendar";
+import { useCalendarView } from "#hooks/useCalendarView";
 import { useScrollProps } from "#hooks/useScrollProps";
 import { formatMonth } from "#utils/format";
 import { addMonths } from "#utils/months";
 
 const INITIAL_MONTH_COUNT = 2;
 
-export function AgendaView({ header, today, onOpen }) {
+export function AgendaView({ onOpen }) {
+  const { today, openNewEvent } = useCalendarView();
   const [monthCount, setMonthCount] = useState(INITIAL_MONTH_COUNT);
-  const getMonth = (offset) => addMonths(today.slice(0, 7), offset);
-  const calendar = useCalendar(
-    Array.from({ length: monthCount }, (_, index) => getMonth(index)),
-  );
+  const thisMonth = today.slice(0, 7);
+  const calendar = useCalendar(thisMonth, monthCount);
   const days = Object.entries(calendar.occurrencesByDate)
     .map(([date, occurrences]) => ({ date, occurrences }))
     .filter(({ date, occurrences }) => date >= today && occurrences.length > 0);
   const isLoaded = !calendar.unloadedQuery;
-  const nextMonthName = formatMonth(getMonth(monthCount));
+  const nextMonthName = formatMonth(addMonths(thisMonth, monthCount));
 
   return (
     <FlatList
@@ -33,13 +33,14 @@ export function AgendaView({ header, today, onOpen }) {
         <DayOccurrences {...item} today={today} onOpen={onOpen} />
       )}
       windowSize={7}
-      ListHeaderComponent={header}
       ListEmptyComponent={
         isLoaded ? (
           <EmptyState
             icon={CalendarHeart}
             title="Wide open"
             message={`Nothing is planned before ${nextMonthName}. Add your routines, and Ideas finds the time you share.`}
+            actionLabel="Add an event"
+            onAction={openNewEvent}
           />
         ) : null
       }

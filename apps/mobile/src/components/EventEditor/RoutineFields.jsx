@@ -1,6 +1,7 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
+import { WeekdayPicker } from "#components/EventEditor/WeekdayPicker";
 import { ChoiceChips } from "#components/ui/ChoiceChips";
 import { DateField } from "#components/ui/DateField";
 import { ErrorText } from "#components/ui/ErrorText";
@@ -12,7 +13,7 @@ import {
   IMPORTED_REPEAT,
   NO_REPEAT,
 } from "#utils/calendar/eventForm";
-import { formatInterval, WEEKDAY_NAMES } from "#utils/calendar/eventText";
+import { formatInterval } from "#utils/calendar/eventText";
 
 const FREQUENCY_OPTIONS = [
   { value: NO_REPEAT, label: "Never" },
@@ -22,10 +23,6 @@ const FREQUENCY_OPTIONS = [
   { value: "YEARLY", label: "Yearly" },
 ];
 const IMPORTED_OPTION = { value: IMPORTED_REPEAT, label: "As imported" };
-const WEEKDAY_OPTIONS = Object.entries(WEEKDAY_NAMES).map(([value, label]) => ({
-  value,
-  label,
-}));
 
 function IntervalStepper({ routine, onChange }) {
   const tw = useTw();
@@ -77,10 +74,7 @@ export function RoutineFields({ value: routine, onChange, error, startDate }) {
         />
       )}
       {frequency === "WEEKLY" && (
-        <ChoiceChips
-          label="On these days"
-          multiple
-          options={WEEKDAY_OPTIONS}
+        <WeekdayPicker
           value={getRoutineWeekdays(routine, startDate)}
           onChange={createSetter("weekdays")}
         />

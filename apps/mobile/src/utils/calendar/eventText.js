@@ -15,13 +15,13 @@ import {
 } from "#utils/format";
 
 export const WEEKDAY_NAMES = {
-  MO: "Mon",
-  TU: "Tue",
-  WE: "Wed",
-  TH: "Thu",
-  FR: "Fri",
-  SA: "Sat",
-  SU: "Sun",
+  MO: "Monday",
+  TU: "Tuesday",
+  WE: "Wednesday",
+  TH: "Thursday",
+  FR: "Friday",
+  SA: "Saturday",
+  SU: "Sunday",
 };
 
 const PERIOD_NAMES = {
@@ -56,7 +56,7 @@ export function formatTimesOnDate(occurrence, date) {
 export function formatOccurrence(occurrence, today) {
   const { firstDate, lastDate } = getDateSpan(occurrence);
   if (firstDate === lastDate) {
-    return `${formatWeekdayDate(firstDate, today)} · ${formatTimesOnDate(occurrence, firstDate)}`;
+    return `${formatWeekdayDate(firstDate, today)}\n${formatTimesOnDate(occurrence, firstDate)}`;
   }
   return isAllDay(occurrence)
     ? formatDateRange(firstDate, lastDate)

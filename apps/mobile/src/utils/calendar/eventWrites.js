@@ -39,9 +39,12 @@ function predictOccurrences({ id, start, end, rrule }, range) {
 
 function applyEventWrite(calendar, write, range) {
   const isTarget = ({ id }) => id === write.recordKey;
+  const isNewToRange =
+    Boolean(write.body?.start) && !calendar.events.some(isTarget);
   const events = applyRecordWrite(calendar.events, {
     ...write,
-    meta: EVENT_DEFAULTS,
+    method: isNewToRange ? "POST" : write.method,
+    meta: { ...EVENT_DEFAULTS, ...write.meta },
   });
   const event = events.find(isTarget);
   // The phone cannot convert another zone's clock, so such an event moves once the server has it.

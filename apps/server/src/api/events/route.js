@@ -15,14 +15,13 @@ import {
 } from "#api/events/events";
 import { calendarFileRoutes } from "#api/events/ics/route";
 import { listOccurrences } from "#api/events/occurrences";
-import { respondToWrite } from "#utils/coupleWrites";
-import { requireCouple } from "#utils/guards";
 import {
-  readBody,
-  readIdParam,
-  readQuery,
-  validateInput,
-} from "#utils/request";
+  createRecordWriteHandler,
+  createWriteHandler,
+  respondToWrite,
+} from "#utils/coupleWrites";
+import { requireCouple } from "#utils/guards";
+import { readIdParam, readQuery, validateInput } from "#utils/request";
 
 const skipParamsSchema = yup.object({ date: createDateField().required() });
 
@@ -38,21 +37,13 @@ export const eventRoutes = new Hono()
     const range = readQuery(c, eventRangeSchema);
     return c.json(await listOccurrences(c.var.db, c.var.viewer, range));
   })
-  .post("/events", requireCouple, async (c) => {
-    const input = await readBody(c, eventSchema);
-    return respondToWrite(c, (tx, viewer) => createEvent(tx, viewer, input));
-  })
-  .patch("/events/:id", requireCouple, async (c) => {
-    const id = readIdParam(c);
-    const changes = await readBody(c, eventChangesSchema);
-    return respondToWrite(c, (tx, viewer) =>
-      updateEvent(tx, viewer, id, changes),
-    );
-  })
-  .delete("/events/:id", requireCouple, (c) => {
-    const id = readIdParam(c);
-    return respondToWrite(c, (tx, viewer) => deleteEvent(tx, viewer, id));
-  })
+  .post("/events", requireCouple, createWriteHandler(createEvent, eventSchema))
+  .patch(
+    "/events/:id",
+    requireCouple,
+    createRecordWriteHandler(updateEvent, eventChangesSchema),
+  )
+  .delete("/events/:id", requireCouple, createRecordWriteHandler(deleteEvent))
   .put("/events/:id/skips/:date", requireCouple, (c) =>
     respondToSkipChange(c, skipOccurrence),
   )

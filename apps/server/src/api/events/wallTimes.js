@@ -4,6 +4,7 @@ import { LRUCache } from "lru-cache";
 import { DateTime, FixedOffsetZone } from "luxon";
 import { getUtcOffsetMinutes } from "#utils/timeZones";
 
+const WEEK_MS = 7 * DAY_MS;
 const OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
 
 const canonicalZones = new LRUCache({
@@ -22,11 +23,11 @@ function lookUpOffsetMs(timestamp, timeZone) {
   return Math.round(minutes) * MINUTE_MS;
 }
 
-// Asking at day boundaries first lets all events of a day share two cache entries.
+// Asking at the ends of a week first lets all of its events share two cache entries.
 function getOffsetMs(timestamp, timeZone) {
-  const dayStart = Math.floor(timestamp / DAY_MS) * DAY_MS;
-  const offset = lookUpOffsetMs(dayStart, timeZone);
-  const isConstant = offset === lookUpOffsetMs(dayStart + DAY_MS, timeZone);
+  const weekStart = Math.floor(timestamp / WEEK_MS) * WEEK_MS;
+  const offset = lookUpOffsetMs(weekStart, timeZone);
+  const isConstant = offset === lookUpOffsetMs(weekStart + WEEK_MS, timeZone);
   return isConstant ? offset : lookUpOffsetMs(timestamp, timeZone);
 }
 

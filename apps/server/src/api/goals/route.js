@@ -23,10 +23,13 @@ import {
   markGoalCelebrated,
   updateGoal,
 } from "#api/goals/goals";
-import { respondToWrite } from "#utils/coupleWrites";
+import {
+  createRecordWriteHandler,
+  createWriteHandler,
+} from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
 import { readCursor } from "#utils/paging";
-import { readBody, readIdParam } from "#utils/request";
+import { readIdParam } from "#utils/request";
 
 const TIE_BREAK_FIELDS = {
   createdAt: createInstantField().required(),
@@ -41,37 +44,25 @@ const DEPOSIT_CURSOR_FIELDS = {
   ...TIE_BREAK_FIELDS,
 };
 
-/** A handler that calls `applyWrite(tx, viewer, id, input)`; the body is read only if `schema` is given. */
-function createWriteHandler(applyWrite, schema) {
-  return async (c) => {
-    const id = readIdParam(c);
-    const input = schema && (await readBody(c, schema));
-    return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, id, input));
-  };
-}
-
 export const goalRoutes = new Hono()
   .get("/goals", requireCouple, async (c) => {
     const cursor = readCursor(c, GOAL_CURSOR_FIELDS);
     return c.json(await listGoals(c.var.db, c.var.viewer, cursor));
   })
-  .post("/goals", requireCouple, async (c) => {
-    const input = await readBody(c, goalSchema);
-    return respondToWrite(c, (tx, viewer) => createGoal(tx, viewer, input));
-  })
+  .post("/goals", requireCouple, createWriteHandler(createGoal, goalSchema))
   .get("/goals/:id", requireCouple, async (c) =>
     c.json(await getGoal(c.var.db, c.var.viewer, readIdParam(c))),
   )
   .patch(
     "/goals/:id",
     requireCouple,
-    createWriteHandler(updateGoal, goalChangesSchema),
+    createRecordWriteHandler(updateGoal, goalChangesSchema),
   )
-  .delete("/goals/:id", requireCouple, createWriteHandler(deleteGoal))
+  .delete("/goals/:id", requireCouple, createRecordWriteHandler(deleteGoal))
   .put(
     "/goals/:id/celebrated",
     requireCouple,
-    createWriteHandler(markGoalCelebrated),
+    createRecordWriteHandler(markGoalCelebrated),
   )
   .get("/goals/:id/deposits", requireCouple, async (c) => {
     const cursor = readCursor(c, DEPOSIT_CURSOR_FIELDS);
@@ -82,11 +73,15 @@ export const goalRoutes = new Hono()
   .post(
     "/goals/:id/deposits",
     requireCouple,
-    createWriteHandler(createDeposit, depositSchema),
+    createRecordWriteHandler(createDeposit, depositSchema),
   )
   .patch(
     "/deposits/:id",
     requireCouple,
-    createWriteHandler(updateDeposit, depositChangesSchema),
+    createRecordWriteHandler(updateDeposit, depositChangesSchema),
   )
-  .delete("/deposits/:id", requireCouple, createWriteHandler(deleteDeposit));
+  .delete(
+    "/deposits/:id",
+    requireCouple,
+    createRecordWriteHandler(deleteDeposit),
+  );

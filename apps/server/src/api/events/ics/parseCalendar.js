@@ -41,6 +41,7 @@ function readSeries({ bytes, importerZone, year }) {
   });
   const defaultZone =
     resolveZone(findRawValue(header, "X-WR-TIMEZONE")) ?? importerZone;
+  const calendarName = findRawValue(header, "X-WR-CALNAME");
 
   const events = [];
   const leftOut = [];
@@ -49,7 +50,9 @@ function readSeries({ bytes, importerZone, year }) {
       if (getComponentName(source) !== "VEVENT") {
         throw createInputError("It’s a task or a note, not an event.");
       }
-      events.push(readEvent(source, { resolveZone, defaultZone }));
+      events.push(
+        readEvent(source, { calendarName, resolveZone, defaultZone }),
+      );
     } catch (error) {
       leftOut.push(describeUnreadSource(source, error));
     }

@@ -32,6 +32,17 @@ function hasKeyword(component, name, ...keywords) {
   return keywords.includes(readText(component, name).toUpperCase());
 }
 
+// Google keeps declined invitations in the file, and names a calendar by its owner's address.
+function isDeclined(component, calendarName) {
+  return component
+    .getAllProperties("attendee")
+    .some(
+      (attendee) =>
+        attendee.getParameter("partstat") === "DECLINED" &&
+        attendee.getFirstValue() === `mailto:${calendarName}`,
+    );
+}
+
 function buildExtraSchedule(schedule, time) {
   if (isAllDay(schedule) || !time.tz) {
     return moveSchedule(schedule, getOccurrenceDate(time, schedule));
@@ -66,7 +77,7 @@ function readExtraDates(component, schedule, zones) {
 }
 
 /** Reads the `source` of a VEVENT. An ApiError from here holds the reason for leaving it out. */
-export function readEvent(source, zones) {
+export function readEvent(source, { calendarName, ...zones }) {
   const component = parseComponent(source);
   if (component.getFirstProperty("recurrence-id")?.getParameter("range")) {
     throw createInputError(
@@ -83,6 +94,7 @@ export function readEvent(source, zones) {
     cancelled: hasKeyword(component, "status", "CANCELLED"),
     private: hasKeyword(component, "class", "PRIVATE", "CONFIDENTIAL"),
     busy:
+      !isDeclined(component, calendarName) &&
       !hasKeyword(component, "transp", "TRANSPARENT") &&
       !hasKeyword(component, "x-microsoft-cdo-busystatus", "FREE"),
     title,

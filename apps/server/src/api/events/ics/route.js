@@ -11,9 +11,9 @@ import {
   importCalendar,
 } from "#api/events/ics/importCalendar";
 import { parseCalendarFile } from "#api/events/ics/parserPool";
-import { respondToWrite } from "#utils/coupleWrites";
+import { createWriteHandler, respondToWrite } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { limitBodySize, readQuery } from "#utils/request";
+import { readBodyBytes, readQuery } from "#utils/request";
 
 const importQuerySchema = yup.object({
   shareTitles: createChoiceField(["true", "false"]),
@@ -26,22 +26,21 @@ export const calendarFileRoutes = new Hono()
       "Content-Disposition": 'attachment; filename="twomorrow.ics"',
     }),
   )
-  .post(
+  .post("/events/import", requireCouple, async (c) => {
+    const shareTitles = readQuery(c, importQuerySchema).shareTitles === "true";
+    const bytes = await readBodyBytes(c, {
+      maxBytes: MAX_CALENDAR_FILE_BYTES,
+      message: CALENDAR_FILE_SIZE_MESSAGE,
+    });
+    const calendar = await parseCalendarFile(c.var.viewer, bytes, {
+      shareTitles,
+    });
+    return respondToWrite(c, (tx, viewer) =>
+      importCalendar(tx, viewer, calendar),
+    );
+  })
+  .delete(
     "/events/import",
     requireCouple,
-    limitBodySize(MAX_CALENDAR_FILE_BYTES, CALENDAR_FILE_SIZE_MESSAGE),
-    async (c) => {
-      const shareTitles =
-        readQuery(c, importQuerySchema).shareTitles === "true";
-      const bytes = Buffer.from(await c.req.arrayBuffer());
-      const calendar = await parseCalendarFile(c.var.viewer, bytes, {
-        shareTitles,
-      });
-      return respondToWrite(c, (tx, viewer) =>
-        importCalendar(tx, viewer, calendar),
-      );
-    },
-  )
-  .delete("/events/import", requireCouple, (c) =>
-    respondToWrite(c, deleteImportedEvents),
+    createWriteHandler(deleteImportedEvents),
   );
