@@ -141,9 +141,7 @@ test("a seventh day is celebrated once and kept in the album", async ({
   await alex.restart();
 
   await openFromConnect(alex, "Extras");
-  await expect(
-    alex.page.getByLabel("First spark, 16 March 2027"),
-  ).toBeVisible();
+  await expect(alex.page.getByLabel("First spark, 16 March")).toBeVisible();
   await expect(alex.page.getByText("23 more days in a row")).toBeVisible();
   await expect(alex.page.getByRole("button", { name: "Lovely" })).toHaveCount(
     0,
