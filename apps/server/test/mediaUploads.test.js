@@ -4,12 +4,13 @@ import http from "node:http";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { json } from "node:stream/consumers";
+import { drawPicture } from "@twomorrow/dev/media/pictures";
 import { createVideo } from "@twomorrow/dev/media/video";
 import { DAY_MS, MEDIA_LIMITS } from "@twomorrow/rules";
 import { downloadFile, drawSmallPicture } from "@twomorrow/test/media";
 import { createCouple } from "@twomorrow/test/server";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
-import { afterAll, beforeEach, expect, test, vi } from "vitest";
+import { afterAll, afterEach, beforeEach, expect, test, vi } from "vitest";
 import { removeDeletedMediaFiles } from "#api/media/cleanup";
 import { createDiskMediaStore } from "#utils/diskMediaStore";
 
@@ -61,6 +62,8 @@ beforeEach(async () => {
   ({ alex, sam } = await createCouple(server));
 });
 
+afterEach(() => vi.restoreAllMocks());
+
 afterAll(() => rmSync(mediaDirectory, { recursive: true }));
 
 test("the disk holds no plaintext", async () => {
@@ -80,6 +83,27 @@ test("a photo's original is not kept", async () => {
     ".resized",
     ".thumbnail",
   ]);
+});
+
+test("at most two photos are in memory while the rest wait on disk", async () => {
+  const { getSize, remove } = mediaStore;
+  const loadedNames = new Set();
+  let maxLoadedCount = 0;
+  vi.spyOn(mediaStore, "getSize").mockImplementation((name) => {
+    maxLoadedCount = Math.max(maxLoadedCount, loadedNames.add(name).size);
+    return getSize(name);
+  });
+  vi.spyOn(mediaStore, "remove").mockImplementation((name) => {
+    loadedNames.delete(name);
+    return remove(name);
+  });
+  const bytes = await drawPicture();
+
+  await Promise.all(
+    Array.from({ length: 10 }, () => alex.post("/media", bytes)),
+  );
+
+  expect(maxLoadedCount).toBe(2);
 });
 
 test("an upload cut at 50% and retried leaves one whole file", async () => {

@@ -14,10 +14,13 @@ import {
   tapCapsule,
 } from "#api/capsules/capsuleWrites";
 import { removeFilesAfterWrite } from "#api/media/cleanup";
-import { respondToWrite } from "#utils/coupleWrites";
+import {
+  createRecordWriteHandler,
+  createWriteHandler,
+} from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
 import { readCursor } from "#utils/paging";
-import { readBody, readIdParam, readQuery } from "#utils/request";
+import { readIdParam, readQuery } from "#utils/request";
 
 const newCapsuleSchema = capsuleSchema.shape({
   id: createIdField(),
@@ -40,30 +43,33 @@ const CURSOR_FIELDS = {
   id: createIdField().required(),
 };
 
-function respondToCapsuleWrite(c, applyWrite) {
-  const id = readIdParam(c);
-  return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, id));
-}
-
 export const capsuleRoutes = new Hono()
   .get("/capsules", requireCouple, async (c) => {
     const seen = readQuery(c, listQuerySchema).seen === "true";
     const cursor = readCursor(c, CURSOR_FIELDS);
     return c.json(await listCapsules(c.var.db, c.var.viewer, { seen, cursor }));
   })
-  .post("/capsules", requireCouple, async (c) => {
-    const input = await readBody(c, newCapsuleSchema);
-    return respondToWrite(c, (tx, viewer) => createCapsule(tx, viewer, input));
-  })
+  .post(
+    "/capsules",
+    requireCouple,
+    createWriteHandler(createCapsule, newCapsuleSchema),
+  )
   .get("/capsules/:id", requireCouple, async (c) => {
     return c.json(await getCapsule(c.var.db, c.var.viewer, readIdParam(c)));
   })
-  .post("/capsules/:id/taps", requireCouple, (c) =>
-    respondToCapsuleWrite(c, tapCapsule),
+  .post(
+    "/capsules/:id/taps",
+    requireCouple,
+    createRecordWriteHandler(tapCapsule),
   )
-  .put("/capsules/:id/seen", requireCouple, (c) =>
-    respondToCapsuleWrite(c, markCapsuleSeen),
+  .put(
+    "/capsules/:id/seen",
+    requireCouple,
+    createRecordWriteHandler(markCapsuleSeen),
   )
-  .delete("/capsules/:id", requireCouple, removeFilesAfterWrite, (c) =>
-    respondToCapsuleWrite(c, deleteCapsule),
+  .delete(
+    "/capsules/:id",
+    requireCouple,
+    removeFilesAfterWrite,
+    createRecordWriteHandler(deleteCapsule),
   );

@@ -8,7 +8,7 @@ import { inspectBody, readRequestChunks } from "#api/media/uploadBody";
 import { storeUpload } from "#api/media/uploads";
 import { respondToWrite } from "#utils/coupleWrites";
 import { requireCouple, requireSignedUrl } from "#utils/guards";
-import { readIdParam, validateInput } from "#utils/request";
+import { readBodyBytes, readIdParam, validateInput } from "#utils/request";
 
 const uploadHeadersSchema = yup.object({
   idempotencyKey: createTextField(200),
@@ -34,7 +34,7 @@ export const mediaRoutes = new Hono()
   })
   .post("/media/:key/poster", requireCouple, async (c) => {
     const key = readIdParam(c, "key");
-    const poster = await renderPoster(Buffer.from(await c.req.arrayBuffer()));
+    const poster = await renderPoster(await readBodyBytes(c));
     return respondToWrite(c, (tx, viewer) =>
       savePoster(c.var.services, tx, viewer, { ...poster, key }),
     );

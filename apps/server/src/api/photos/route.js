@@ -41,9 +41,9 @@ export const photoRoutes = new Hono()
     );
     return c.json({ days: await listPhotoDays(db, viewer, month) });
   })
-  .put("/photos/:date", requireCouple, removeFilesAfterWrite, async (c) => {
+  .put("/photos/:date", requireCouple, removeFilesAfterWrite, (c) => {
     const date = readDateParam(c);
-    const { mediaKey } = await readBody(c, photoSchema);
+    const { mediaKey } = readBody(c, photoSchema);
     return respondToWrite(c, (tx, viewer) =>
       postPhoto(tx, viewer, { date, mediaKey }),
     );
