@@ -53,6 +53,9 @@ export function MyPhotoTile({
     return <AddPhotoTile text="Add yours" onPress={onAdd} className="flex-1" />;
 
   const isUnsent = write && write.status !== "sent";
+  const isFailed = write?.status === "failed";
+  // A failed replacement covers the stored photo, which a removal would delete unseen.
+  const canRemove = !isToday && !isFailed;
   return (
     <>
       <PhotoTile
@@ -62,14 +65,13 @@ export function MyPhotoTile({
         label="Your photo"
         caption={isUnsent ? null : "You"}
         onPress={() =>
-          write?.status === "failed"
-            ? navigation.navigate("PendingWrites")
-            : onView(mine)
+          isFailed ? navigation.navigate("PendingWrites") : onView(mine)
         }
       />
-      {isToday ? (
+      {isToday && (
         <CornerButton icon={Pencil} label="Change your photo" onPress={onAdd} />
-      ) : (
+      )}
+      {canRemove && (
         <CornerButton
           icon={Trash}
           label="Remove your photo"

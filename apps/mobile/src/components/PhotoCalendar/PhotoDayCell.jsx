@@ -1,4 +1,5 @@
 import Lock from "lucide-react-native/icons/lock";
+import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 import { MediaImage } from "#components/Media/MediaImage";
 import { Icon } from "#components/ui/Icon";
@@ -15,11 +16,14 @@ function describeDay({ date, mine, partner }) {
   return `${formatDate(date)}, ${content}`;
 }
 
-function PhotoHalf({ photo }) {
+function PhotoHalf({ photo, emptyIcon }) {
   const tw = useTw();
   return (
     <View style={tw("flex-1 items-center justify-center")}>
       {photo && <MediaImage media={photo} className="absolute inset-0" />}
+      {!photo && emptyIcon && (
+        <Icon icon={emptyIcon} color="accent" size={14} />
+      )}
       {photo?.locked && (
         <View style={tw("rounded-full bg-scrim p-1")}>
           <Icon icon={Lock} color="white" size={10} />
@@ -36,7 +40,7 @@ export function PhotoDayCell({ day, isToday, disabled, onPress }) {
       aria-label={describeDay(day)}
       disabled={disabled}
       onPress={onPress}
-      className="w-full items-center gap-0.5 px-0.5"
+      className="w-full items-center gap-px px-0.5 pt-1.5"
     >
       <View style={tw("rounded-full px-2", isToday && "bg-brand")}>
         <Text
@@ -54,7 +58,10 @@ export function PhotoDayCell({ day, isToday, disabled, onPress }) {
           "aspect-3/4 w-full gap-px overflow-hidden rounded-[10px] bg-soft",
         )}
       >
-        <PhotoHalf photo={day.mine} />
+        <PhotoHalf
+          photo={day.mine}
+          emptyIcon={(isToday || day.partner?.locked) && Plus}
+        />
         <PhotoHalf photo={day.partner} />
       </View>
     </Touchable>
