@@ -1,6 +1,7 @@
 import { MAX_CALENDAR_FILE_BYTES } from "@twomorrow/rules";
 import { createCouple } from "@twomorrow/test/server";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
+import fc from "fast-check";
 import ICAL from "ical.js";
 import { beforeEach, expect, test } from "vitest";
 import {
@@ -178,6 +179,39 @@ test.each([
     status,
     body: { message: expect.stringContaining(message) },
   });
+});
+
+test("a file damaged at any position still imports, lists and exports", async () => {
+  const file = ["google", "apple", "outlook"].map(readCalendarFixture).join("");
+  const edits = fc.record({
+    index: fc.noBias(
+      fc.integer({ min: "BEGIN:VCALENDAR".length, max: file.length }),
+    ),
+    length: fc.constantFrom(0, 1, 1, 8, 200),
+    text: fc.constantFrom("", "9", "0", ";", ":", ",", '"', "\0", "\r\n"),
+  });
+  const applyEdit = (source, { index, length, text }) =>
+    source.slice(0, index) + text + source.slice(index + length);
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(edits, { minLength: 15, maxLength: 30 }),
+      async (editList) => {
+        await alex.delete("/events/import");
+
+        const { addedCount } = await importFile(
+          alex,
+          editList.reduce(applyEdit, file),
+        );
+
+        await expect(listOccurrences(alex)).resolves.toBeInstanceOf(Array);
+        expect(
+          (await alex.get("/events/export")).match(/^BEGIN:VEVENT/gm) ?? [],
+        ).toHaveLength(addedCount);
+      },
+    ),
+    { numRuns: 40 },
+  );
 });
 
 test("importing the couple’s own export adds nothing", async () => {

@@ -9,7 +9,10 @@ import {
 import { parseExportedUid } from "#api/events/ics/exportCalendar";
 import { normalizeTitle, readEvent } from "#api/events/ics/readEvent";
 import { buildSeries } from "#api/events/ics/series";
-import { createZoneResolver } from "#api/events/ics/zoneResolver";
+import {
+  createZoneResolver,
+  findZoneByName,
+} from "#api/events/ics/zoneResolver";
 import { ApiError, createInputError } from "#utils/errors";
 
 const BATCH_SIZE = 500;
@@ -40,7 +43,7 @@ function readSeries({ bytes, importerZone, year }) {
     year,
   });
   const defaultZone =
-    resolveZone(findRawValue(header, "X-WR-TIMEZONE")) ?? importerZone;
+    findZoneByName(findRawValue(header, "X-WR-TIMEZONE")) ?? importerZone;
   const calendarName = findRawValue(header, "X-WR-CALNAME");
 
   const events = [];

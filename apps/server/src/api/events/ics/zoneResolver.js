@@ -12,7 +12,7 @@ const ZONES_BY_CITY = new Map(
 // Intl accepts these, but reads BST as Bangladesh and EST as a zone without summer time.
 const AMBIGUOUS_ABBREVIATION = /^[A-Z]ST$/i;
 
-function findZoneByName(name) {
+export function findZoneByName(name) {
   if (IANAZone.isValidZone(name) && !AMBIGUOUS_ABBREVIATION.test(name)) {
     return name;
   }
