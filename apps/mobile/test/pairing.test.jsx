@@ -1,7 +1,7 @@
 import {
   fireEvent,
-  fireEventAsync,
   screen,
+  userEvent,
   waitFor,
 } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
@@ -37,7 +37,7 @@ function renderPairing({ invite = INVITE, formerCouples = [], routes } = {}) {
 }
 
 async function pressText(text) {
-  await fireEventAsync.press(await screen.findByText(text));
+  await userEvent.press(await screen.findByText(text));
 }
 
 test("a first visit creates exactly one invite", async () => {

@@ -84,7 +84,7 @@ export function drawTorso(avatar, palette) {
   return [drawShape(TORSO_PATH, torso), ...details];
 }
 
-export function drawHand([x, y], palette) {
+function drawHand([x, y], palette) {
   return drawCircle(x, y, HAND_RADIUS, palette.skin);
 }
 
