@@ -23,7 +23,8 @@ CREATE TABLE events (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON events (couple_id, last_date, first_date);
-CREATE UNIQUE INDEX ON events (author_id, import_uid, import_instance);
+CREATE UNIQUE INDEX ON events (import_uid, import_instance) WHERE import_uid IS NOT NULL;
+CREATE INDEX ON events (author_id);
 CREATE INDEX ON events (owner_id);
 
 CREATE TABLE event_skips (

@@ -3,6 +3,16 @@ import { useOutbox } from "#hooks/useOutbox";
 import { useRecordWrites } from "#hooks/useRecordWrites";
 import { useServices } from "#hooks/useServices";
 
+function describeWrite(kind, { id, title }) {
+  return {
+    kind,
+    label: "Event",
+    text: title,
+    resources: ["events"],
+    recordKey: id,
+  };
+}
+
 export function useEventWrites() {
   const outbox = useOutbox();
   const { clock } = useServices();
@@ -17,13 +27,20 @@ export function useEventWrites() {
     return writes.createRecord({ ...event, tz: clock.getTimeZone() }, meta);
   }
 
+  // `meta` lets a month that the event moves into show it before the server replies.
+  function updateRecord(event, changes) {
+    return outbox.submit({
+      ...describeWrite("event", { ...event, ...changes }),
+      method: "PATCH",
+      url: `/events/${event.id}`,
+      body: changes,
+      meta: event,
+    });
+  }
+
   function enqueueSkipWrite(method, { event, ...times }, waitsFor) {
     return outbox.enqueue({
-      kind: "eventSkip",
-      label: "Routine",
-      text: event.title,
-      resources: ["events"],
-      recordKey: event.id,
+      ...describeWrite("eventSkip", event),
       waitsFor,
       method,
       url: `/events/${event.id}/skips/${times.date}`,
@@ -39,14 +56,12 @@ export function useEventWrites() {
   return {
     ...writes,
     createRecord,
-    // `meta` lets a month that the event moves into show it before the server replies.
-    updateRecord: (event, changes) =>
-      writes.updateRecord(event, changes, event),
+    updateRecord,
     replaceOccurrence,
     skipOccurrence: (occurrence) => enqueueSkipWrite("PUT", occurrence),
     restoreOccurrence: (occurrence) => enqueueSkipWrite("DELETE", occurrence),
     endRoutineBefore: ({ event, date }) =>
-      writes.updateRecord(event, {
+      updateRecord(event, {
         rrule: setRuleEnd(event.rrule, addDays(date, -1)),
       }),
   };

@@ -15,11 +15,11 @@ async function removeOwnExports(tx, viewer, series) {
 }
 
 /** Pairs each entry with its row from an earlier import, and finds the rows that the file dropped. */
-async function matchStoredRows(tx, viewer, series) {
-  // The UID hashes are keyed per couple, so they match no row of a former couple.
+async function matchStoredRows(tx, series) {
+  // The UID hashes are keyed per couple and importer, so they match nobody else's rows.
   const rows = await tx.query(sql`
     SELECT id, import_uid AS uid, import_instance AS instance, import_digest AS digest FROM events
-    WHERE author_id = ${viewer.user.id} AND import_uid = ANY(${series.map(({ uid }) => uid)})`);
+    WHERE import_uid = ANY(${series.map(({ uid }) => uid)})`);
   const rowsByKey = new Map(rows.map((row) => [row.uid + row.instance, row]));
   const entries = series.flatMap(({ uid, entries }) =>
     entries.map((entry) => ({
@@ -69,7 +69,7 @@ async function upsertEntries(tx, viewer, entries) {
 
 async function importBatch(tx, viewer, batch) {
   const series = await removeOwnExports(tx, viewer, batch);
-  const { entries, droppedIds } = await matchStoredRows(tx, viewer, series);
+  const { entries, droppedIds } = await matchStoredRows(tx, series);
   const changedEntries = entries.filter(
     ({ row, digest }) => row?.digest !== digest,
   );

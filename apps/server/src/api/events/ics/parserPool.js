@@ -49,7 +49,7 @@ export async function parseCalendarFile(viewer, bytes, { shareTitles }) {
     shareTitles,
     importerZone: viewer.user.tz,
     year: viewer.now.getUTCFullYear(),
-    hashKey: viewer.sealer.deriveKey("calendar-import"),
+    hashKey: viewer.sealer.deriveKey(`calendar-import:${viewer.user.id}`),
   };
   const calendar = await parserPool
     .run(task, { signal: AbortSignal.timeout(PARSE_TIMEOUT_MS) })
