@@ -36,7 +36,7 @@ export const standInRoutes = new Hono()
   )
   .get("/dev/clock", (c) => c.json({ now: c.var.services.clock.now() }))
   .post("/dev/login", async (c) => {
-    const { email } = await readBody(c, emailSchema);
+    const { email } = readBody(c, emailSchema);
     const token = await signInVerifiedEmail(c.var.services, {
       email,
       deviceName: "Browser",

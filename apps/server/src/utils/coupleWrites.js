@@ -57,7 +57,7 @@ export async function respondToWrite(c, applyWrite) {
 /** A route handler that calls `applyWrite(tx, viewer, input)` with the body, validated by `schema`. */
 export function createWriteHandler(applyWrite, schema) {
   return async (c) => {
-    const input = schema && (await readBody(c, schema));
+    const input = schema && readBody(c, schema);
     return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, input));
   };
 }
@@ -66,7 +66,7 @@ export function createWriteHandler(applyWrite, schema) {
 export function createRecordWriteHandler(applyWrite, schema) {
   return async (c) => {
     const id = readIdParam(c);
-    const input = schema && (await readBody(c, schema));
+    const input = schema && readBody(c, schema);
     return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, id, input));
   };
 }

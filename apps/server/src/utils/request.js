@@ -1,5 +1,4 @@
 import { isUuid } from "@twomorrow/rules";
-import { bodyLimit } from "hono/body-limit";
 import readRawBody from "raw-body";
 import { ValidationError } from "yup";
 import { ApiError, createInputError, createNotFoundError } from "#utils/errors";
@@ -10,15 +9,6 @@ const DEFAULT_BODY_LIMIT = {
 };
 const MAX_JSON_DEPTH = 8;
 const MAX_JSON_ENTRY_COUNT = 500;
-
-export function limitBodySize(maxBytes, message) {
-  return bodyLimit({
-    maxSize: maxBytes,
-    onError() {
-      throw new ApiError(413, "too_large", message);
-    },
-  });
-}
 
 function createUnknownFieldError(key) {
   return createInputError(`The field “${key.slice(0, 40)}” isn’t known here.`);

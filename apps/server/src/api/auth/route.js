@@ -41,7 +41,7 @@ function buildOAuthError(error) {
 
 export const authRoutes = new Hono()
   .post("/auth/code", async (c) => {
-    const input = await readBody(c, codeRequestSchema);
+    const input = readBody(c, codeRequestSchema);
     const clientAddress = readClientAddress(c);
     await sendSignInCode(c.var.services, { ...input, clientAddress });
     return c.json({});

@@ -15,7 +15,7 @@ export const coupleRoutes = new Hono()
     return c.json(await db.runTransaction((tx) => createInvite(tx, viewer)));
   })
   .post("/couple/join", requireSession, async (c) => {
-    const { code } = await readBody(c, joinSchema);
+    const { code } = readBody(c, joinSchema);
     const coupleId = await joinCouple(c.var.services, c.var.viewer, code);
     return c.json({ coupleId });
   })

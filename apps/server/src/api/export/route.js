@@ -25,7 +25,7 @@ async function resolveExport({ services, viewer }, coupleId) {
 
 export const exportRoutes = new Hono()
   .post("/export", requireSession, async (c) => {
-    const { coupleId } = await readBody(c, exportSchema);
+    const { coupleId } = readBody(c, exportSchema);
     const { viewer, scope } = await resolveExport(c.var, coupleId);
     const expiresAt = new Date(viewer.now.getTime() + LINK_LIFETIME_MS);
     const path = `/export/${viewer.couple.id}/${scope}`;

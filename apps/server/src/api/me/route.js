@@ -16,7 +16,7 @@ export const meRoutes = new Hono()
   })
   .patch("/me", requireSession, async (c) => {
     const { db, viewer } = c.var;
-    const changes = await readBody(c, profileChangesSchema);
+    const changes = readBody(c, profileChangesSchema);
     await db.runTransaction((tx) => updateProfile(tx, viewer, changes));
     return c.json(await getProfile(db, viewer));
   })
@@ -26,13 +26,13 @@ export const meRoutes = new Hono()
   })
   .post("/me/email/code", requireSession, async (c) => {
     const { services, viewer } = c.var;
-    const { email } = await readBody(c, emailSchema);
+    const { email } = readBody(c, emailSchema);
     const clientAddress = readClientAddress(c);
     await sendEmailChangeCode(services, viewer, { email, clientAddress });
     return c.json({});
   })
   .put("/me/email", requireSession, async (c) => {
-    const { code } = await readBody(c, signInCodeSchema);
+    const { code } = readBody(c, signInCodeSchema);
     await confirmEmailChange(c.var.services, c.var.viewer, code);
     return c.json(await getProfile(c.var.db, c.var.viewer));
   });
