@@ -1,6 +1,6 @@
 import { countDaysBetween } from "@twomorrow/rules";
 
-// About 20 of 1,000 questions carry each tag. A brief experience gets a larger weight, so that it
+// Only a few percent of the bank has each tag. A brief experience gets a larger weight, so that it
 // shows before it ends; a lasting one gets a smaller weight, so that its questions last.
 const ACTIVE_SIGNAL_WEIGHTS = {
   "trip-ahead": 15,
@@ -9,7 +9,7 @@ const ACTIVE_SIGNAL_WEIGHTS = {
   birthday: 30,
   memory: 8,
   goal: 3,
-  quick: 40,
+  quick: 12,
 };
 export const SIGNAL_TAGS = Object.keys(ACTIVE_SIGNAL_WEIGHTS);
 
