@@ -53,6 +53,14 @@ export default function CapsuleEditorScreen({ navigation }) {
       }
     >
       <Card>
+        <FormField
+          control={control}
+          name="openOn"
+          as={OpenDateField}
+          label="Opens on"
+        />
+      </Card>
+      <Card>
         {type === "photo" && (
           <FormField
             control={control}
@@ -75,14 +83,6 @@ export default function CapsuleEditorScreen({ navigation }) {
           multiline
           limit={CAPSULE_BODY_MAX_LENGTH}
           {...(type === "text" ? LETTER_PROPS : NOTE_PROPS)}
-        />
-      </Card>
-      <Card>
-        <FormField
-          control={control}
-          name="openOn"
-          as={OpenDateField}
-          label="Opens on"
         />
       </Card>
     </Screen>

@@ -35,7 +35,10 @@ export function CapsulePhotoField({ label, value, onChange, error }) {
         <AddPhotoTile
           text="Add a photo"
           onPress={openSheet}
-          className="h-44 rounded-field border-dashed border-outline"
+          className={[
+            "h-44 rounded-field border-dashed",
+            error ? "border-error" : "border-outline",
+          ]}
         />
       )}
       <PhotoSourceSheet

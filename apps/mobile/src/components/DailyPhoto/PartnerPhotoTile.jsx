@@ -11,7 +11,7 @@ export function PartnerPhotoTile({ day, isToday, isLarge, onView, onAdd }) {
 
   if (!photo) {
     const text = isToday
-      ? `Waiting for ${name}`
+      ? `No photo yet from ${name}`
       : `No photo from ${name} that day`;
     return <EmptyPhotoTile avatar={avatar} text={text} isLarge={isLarge} />;
   }
