@@ -13,6 +13,11 @@ import { createContext } from "react";
  * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
  * @property {SharingService} sharing
  * @property {FileService} files
+ * @property {{pickFromLibrary({limit, allowsVideos}), takePhoto(), recoverAssets()}} picker
+ *   Each resolves to the assets that utils/media/localFiles describes.
+ * @property {{compressPhoto(uri), capturePoster(videoUri)}} images Each resolves to `{uri, width, height}`.
+ * @property {{canListDay: boolean, listDayItems(date), loadAsset(item), save(uri)}} gallery
+ * @property {{get(name), request(name)}} permissions Each resolves to `{granted, canAskAgain}`.
  * @property {{getPosition(): Promise<{lat: number, lng: number}>}} location
  * @property {(viewRef: object) => Promise<string>} captureView Resolves to the URI of a PNG.
  * @property {Function} MapFrame A component of `{html, onMessage, onFailure}` whose ref has `postMessage`.
@@ -40,9 +45,11 @@ import { createContext } from "react";
  */
 
 /**
- * The part that the data layer uses. `file` is a JSON descriptor of a durable local file.
+ * `file` is a JSON descriptor of a durable local file.
  *
  * @typedef {object} FileService
+ * @property {(uri: string, name: string) => Promise<void>} store
+ * @property {(file: object) => string} getUri
  * @property {(file: object, request: {url, headers, onProgress, signal}) => Promise<{status: number, body: string}>} upload
  *   Resolves for every HTTP status and rejects when no response arrives.
  * @property {(file: object) => Promise<void>} remove
