@@ -26,7 +26,8 @@ test("acceptance 3: after one answer the card is waiting", async ({
 
   await sendAnswer(alex.page, ALEX_ANSWER);
 
-  await expect(alex.page.getByText("Waiting for Sam")).toBeVisible();
+  const card = alex.page.getByRole("group", { name: "Daily question" });
+  await expect(card).toContainText("Waiting for Sam");
   await expect(alex.page.getByText(SAM_ANSWER)).toHaveCount(0);
   await expect(sam.page.getByText("Alex has answered.")).toBeVisible();
   await expect(sam.page.getByText(ALEX_ANSWER)).toHaveCount(0);

@@ -29,11 +29,8 @@ export function useReveal(day) {
     if (!shouldReveal) return;
     playSuccessHaptic();
     setHasRevealed(true);
-  }, [shouldReveal]);
-
-  useEffect(() => {
-    if (hasRevealed) clearAwaitedDayId();
-  }, [clearAwaitedDayId, hasRevealed]);
+    clearAwaitedDayId();
+  }, [clearAwaitedDayId, shouldReveal]);
 
   return shouldReveal || hasRevealed;
 }

@@ -40,7 +40,7 @@ export function QuestionCard({ day: storedDay, isToday, isServerUnreachable }) {
   const isEditing = draft !== null || !day.myAnswer;
 
   return (
-    <Card className="gap-2.5 pt-3.5">
+    <Card role="group" aria-label="Daily question" className="gap-2.5 pt-3.5">
       <QuestionHeading day={day} isToday={isToday} />
       <View style={tw("gap-2")}>
         {day.state === "unlocked" ? (
