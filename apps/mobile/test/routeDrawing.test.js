@@ -71,13 +71,14 @@ test.each([
   ]);
 });
 
-test("a view with no coast in it is filled with land", () => {
-  const { landPath, points } = drawStops([
+test("a view with no coast in it is land under a grid", () => {
+  const { landPath, gridPath, points } = drawStops([
     buildStop(48.21, 16.37),
     buildStop(48.15, 17.11),
   ]);
 
   expect(isOnLand(landPath, points[0])).toBe(true);
+  expect(gridPath).toContain("M18,0V220M0,18H300");
 });
 
 test("a regional view draws under 1% of the outline's 60,000 points", () => {

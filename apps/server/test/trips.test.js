@@ -6,11 +6,10 @@ import {
 } from "@twomorrow/test/server";
 import { openSocket } from "@twomorrow/test/socket";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
+import { FLORENCE, ROME } from "@twomorrow/test/trips";
 import sql from "sql-template-tag";
 import { beforeEach, expect, test } from "vitest";
 
-const ROME = { placeName: "Rome", lat: 41.89193, lng: 12.51133 };
-const FLORENCE = { placeName: "Florence", lat: 43.77925, lng: 11.24626 };
 const TRIP = {
   title: "Our slow week north",
   start: "2027-05-03",

@@ -11,6 +11,12 @@ export function RouteShapes({ drawing, size, colors }) {
         strokeLinejoin="round"
       />
       <Path
+        d={drawing.gridPath}
+        fill="none"
+        stroke={colors.coast}
+        strokeOpacity={0.5}
+      />
+      <Path
         d={drawing.routePath}
         fill="none"
         stroke={colors.accent}

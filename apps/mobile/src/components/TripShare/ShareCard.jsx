@@ -12,9 +12,15 @@ import {
 
 const LONG_TITLE_LENGTH = 40;
 const LONG_NAMES_LENGTH = 70;
+const LONG_DISTANCE_KM = 10_000;
 
 // The image leaves the phone, so it ignores the phone's colour scheme and text size.
 const { tw, colors } = getTheme("light");
+
+function getNamesClassName(stopNames, totalKm) {
+  if (stopNames.length > LONG_NAMES_LENGTH) return "text-caption";
+  return totalKm > 0 ? "text-subheading" : "font-black text-title";
+}
 
 function CardText({ className, ...props }) {
   return (
@@ -55,20 +61,19 @@ export function ShareCard({ ref, title, stops }) {
           <StopsDrawing
             stops={stops}
             colors={colors}
-            className="h-56 rounded-button"
+            className="aspect-square w-full rounded-button"
           />
           <View>
-            <CardText
-              className={
-                stopNames.length > LONG_NAMES_LENGTH
-                  ? "text-caption"
-                  : "text-subheading"
-              }
-            >
+            <CardText className={getNamesClassName(stopNames, totalKm)}>
               {stopNames}
             </CardText>
             {totalKm > 0 && (
-              <CardText className="mt-1 font-black text-display">
+              <CardText
+                className={[
+                  "mt-1 font-black text-display",
+                  totalKm >= LONG_DISTANCE_KM && "text-[40px] leading-[52px]",
+                ]}
+              >
                 {formatKilometres(totalKm)}
               </CardText>
             )}

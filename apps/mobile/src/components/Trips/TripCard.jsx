@@ -1,6 +1,5 @@
 import { measureRoute } from "@twomorrow/rules";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import MapPin from "lucide-react-native/icons/map-pin";
 import Route from "lucide-react-native/icons/route";
 import { View } from "react-native";
 import { StopsDrawing } from "#components/RouteDrawing/StopsDrawing";
@@ -38,12 +37,11 @@ export function TripCard({ trip, today, onPress }) {
             {title}
           </Text>
         )}
-        <Text variant="caption">{dates}</Text>
+        <Text variant="caption">
+          {dates} · {formatCount(stops.length, "stop")}
+        </Text>
         <View style={tw("mt-2 flex-row flex-wrap gap-2")}>
           <Chip icon={CalendarDays} label={describeTripTiming(trip, today)} />
-          {stops.length > 0 && (
-            <Chip icon={MapPin} label={formatCount(stops.length, "stop")} />
-          )}
           {totalKm > 0 && (
             <Chip
               icon={Route}

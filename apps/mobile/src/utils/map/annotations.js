@@ -2,6 +2,7 @@ import { hasOverlap } from "#utils/map/viewport";
 
 const LABEL_HEIGHT = 16;
 const LABEL_GAP = 3;
+const MARKER_CLEARANCE = 8;
 const MAX_LABEL_WIDTH = 124;
 const LINE_SAMPLE_COUNT = 16;
 
@@ -11,6 +12,16 @@ function buildBox(left, top, width, height) {
 
 function buildSquare({ x, y }, radius) {
   return buildBox(x - radius, y - radius, 2 * radius, 2 * radius);
+}
+
+/** Wider than the marker, so that another stop's label is not read as its own. */
+function buildMarkerClearance(point, radius) {
+  const box = buildSquare(point, radius);
+  return {
+    ...box,
+    left: box.left - MARKER_CLEARANCE,
+    right: box.right + MARKER_CLEARANCE,
+  };
 }
 
 /** An upper estimate for the 12 px label font, in which capitals and CJK characters are widest. */
@@ -68,10 +79,12 @@ function selectMarkers(points, radius) {
 export function layOutAnnotations(lines, { width, height }, markerRadius) {
   const ends = lines.flatMap((line) => [line[0], line.at(-1)]);
   const markers = selectMarkers([...ends, ...lines.flat()], markerRadius);
-  const markerBoxes = markers.map((point) => buildSquare(point, markerRadius));
   const lineBoxes = lines.flatMap(sampleLine);
   const labels = [];
   for (const marker of markers) {
+    const markerBoxes = markers
+      .filter((other) => other !== marker)
+      .map((other) => buildMarkerClearance(other, markerRadius));
     const candidates = listLabelCandidates(marker, markerRadius)
       .filter(({ left, right }) => left >= 0 && right <= width)
       .filter(({ top, bottom }) => top >= 0 && bottom <= height)

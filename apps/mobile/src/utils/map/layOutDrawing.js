@@ -1,11 +1,26 @@
 import { layOutAnnotations } from "#utils/map/annotations";
-import { buildLandPath } from "#utils/map/landPath";
 import {
   fitViewport,
   formatPath,
   projectToPixels,
   projectToWorld,
 } from "#utils/map/viewport";
+import { listVisibleRings } from "#utils/map/visibleRings";
+
+const GRID_SPACING = 36;
+
+function hasCoastline(rings, { width, height }) {
+  return rings.some((points) =>
+    points.some(({ x, y }) => x > 0 && x < width && y > 0 && y < height),
+  );
+}
+
+function buildGridPath({ width, height }) {
+  const length = Math.ceil(Math.max(width, height) / GRID_SPACING);
+  return Array.from({ length }, (_, index) => (index + 0.5) * GRID_SPACING)
+    .map((offset) => `M${offset},0V${height}M0,${offset}H${width}`)
+    .join("");
+}
 
 /** Everything in a drawing of `routes` (from `buildRoutes`), in pixels. */
 export function layOutDrawing(routes, size, markerRadius) {
@@ -19,8 +34,11 @@ export function layOutDrawing(routes, size, markerRadius) {
       ...projectToPixels(projectToWorld(stop), viewport),
     })),
   );
+  const rings = listVisibleRings(viewport);
   return {
-    landPath: buildLandPath(viewport),
+    landPath: rings.map((points) => `${formatPath(points)}Z`).join(""),
+    // Without a coastline the drawing is one flat colour, which does not read as a map.
+    gridPath: hasCoastline(rings, size) ? "" : buildGridPath(size),
     routePath: lines.map(formatPath).join(""),
     points: lines.flat(),
     ...layOutAnnotations(lines, size, markerRadius),

@@ -1,5 +1,5 @@
 import { getLandRings } from "#utils/map/landRings";
-import { formatPath, hasOverlap, projectToPixels } from "#utils/map/viewport";
+import { hasOverlap, projectToPixels } from "#utils/map/viewport";
 
 const TOLERANCE_PIXELS = 1.5;
 
@@ -27,7 +27,7 @@ function simplifyRing(points, bounds, tolerance) {
 }
 
 /** The world repeats east and west; `copyIndex` selects one repetition. */
-function buildWorldCopyPath(viewport, copyIndex) {
+function listRingsOfWorldCopy(viewport, copyIndex) {
   const tolerance = TOLERANCE_PIXELS / viewport.scale;
   const origin = { ...viewport, left: viewport.left - copyIndex };
   const bounds = {
@@ -40,21 +40,15 @@ function buildWorldCopyPath(viewport, copyIndex) {
     .filter((ring) => hasOverlap(ring.bounds, bounds))
     .map((ring) => simplifyRing(ring.points, bounds, tolerance))
     .filter((points) => points.length >= 3)
-    .map((points) => points.map((point) => projectToPixels(point, origin)))
-    .map((points) => `${formatPath(points)}Z`)
-    .join("");
+    .map((points) => points.map((point) => projectToPixels(point, origin)));
 }
 
-/** SVG path data for the land inside `viewport`, to be filled with the even-odd rule. */
-export function buildLandPath(viewport) {
-  let path = "";
+/** The rings of land inside `viewport`, in pixels, to be filled with the even-odd rule. */
+export function listVisibleRings(viewport) {
   // Rings that cross the date line reach into the neighbouring copies.
-  for (
-    let index = Math.floor(viewport.left) - 1;
-    index <= Math.ceil(viewport.right);
-    index += 1
-  ) {
-    path += buildWorldCopyPath(viewport, index);
-  }
-  return path;
+  const firstIndex = Math.floor(viewport.left) - 1;
+  const length = Math.ceil(viewport.right) - firstIndex + 1;
+  return Array.from({ length }, (_, index) =>
+    listRingsOfWorldCopy(viewport, firstIndex + index),
+  ).flat();
 }
