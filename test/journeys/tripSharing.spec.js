@@ -1,4 +1,5 @@
 import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import { pressButton } from "@twomorrow/test/onboarding";
 import { choosePlace } from "@twomorrow/test/places";
 import { createTrip, findStops, ROME } from "@twomorrow/test/trips";
 import sharp from "sharp";
@@ -7,10 +8,6 @@ const COMPARISON_SIZE = 24;
 const MAX_CELL_DIFFERENCE = 20;
 const TWENTY_TOWNS =
   "Lisbon,Porto,Madrid,Barcelona,Marseille,Nice,Genoa,Pisa,Florence,Rome,Venice,Ljubljana,Budapest,Vienna,Prague,Berlin,Amsterdam,Brussels,Paris,London";
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 async function shareCard(page) {
   const download = page.waitForEvent("download");
