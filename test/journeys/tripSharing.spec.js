@@ -11,7 +11,7 @@ const TWENTY_TOWNS =
 
 async function shareCard(page) {
   const download = page.waitForEvent("download");
-  await pressButton(page, "Share");
+  await pressButton(page, /^Share$/);
   return (await download).path();
 }
 
@@ -52,7 +52,7 @@ test("acceptance 10: the shared image shows the title, both places and the dista
   await pressButton(page, "Plan a trip");
   await page.getByLabel("Title").fill("Our slow week north");
   await pressButton(page, "First day");
-  await pressButton(page, "3 March 2027");
+  await pressButton(page, /^3 March 2027/);
   await choosePlace(page, "Add a stop", "Rome");
   await choosePlace(page, "Add a stop", "Florence");
   await pressButton(page, "Save trip");

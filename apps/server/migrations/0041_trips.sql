@@ -4,7 +4,7 @@ CREATE TABLE trips (
   id uuid PRIMARY KEY,
   couple_id uuid NOT NULL REFERENCES couples ON DELETE CASCADE,
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  title sealed NOT NULL,
+  title sealed,
   start_date date NOT NULL,
   end_date date NOT NULL,
   -- The ordered array of { placeName, lat, lng }.

@@ -67,3 +67,12 @@ test("deleting an account erases the stops that it wrote on the partner's trip",
     ),
   ).toEqual({ stops: null });
 });
+
+test("deleting the author's account erases their title and keeps the partner's stops", async () => {
+  await sam.patch(`/trips/${trip.id}`, { stops: [FLORENCE] });
+
+  await alex.delete("/me");
+
+  const { records } = await downloadArchive(sam, { coupleId });
+  expect(records.trips).toMatchObject([{ title: null, stops: [FLORENCE] }]);
+});

@@ -18,7 +18,7 @@ export function PlaceNameForm({ place, onSubmit, onSearch }) {
         {...fieldProps}
         label="Name"
         placeholder="Our picnic spot"
-        hint={`Call it what you like. It stays pinned at ${formatCoordinates(place)}.`}
+        hint={`Pinned at ${formatCoordinates(place)}, whatever you call it.`}
         enterKeyHint="done"
         onSubmitEditing={submit}
       />

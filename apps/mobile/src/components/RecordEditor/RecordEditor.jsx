@@ -12,17 +12,21 @@ export function RecordEditor({
   submit,
   deleteMessage,
   onDelete,
+  isNew = !onDelete,
+  hasChanges = form.formState.isDirty,
+  onDiscard = form.clearDraft,
+  disabled,
   children,
 }) {
   const navigation = useNavigation();
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isSubmitting } = form.formState;
   // The field with the error may be scrolled out of view.
   const fieldNotice =
     Object.keys(errors).length > 0 && "Check the marked field above.";
 
   async function handleDiscard() {
     if (!(await confirmDiscard())) return;
-    form.clearDraft();
+    onDiscard();
     navigation.goBack();
   }
 
@@ -40,7 +44,7 @@ export function RecordEditor({
 
   return (
     <Screen
-      title={`${onDelete ? "Edit" : "New"} ${noun}`}
+      title={`${isNew ? "New" : "Edit"} ${noun}`}
       back
       footer={
         <>
@@ -48,13 +52,14 @@ export function RecordEditor({
           <Button
             label={`Save ${noun}`}
             loading={isSubmitting}
+            disabled={disabled}
             onPress={submit}
           />
         </>
       }
     >
       {children}
-      {isDirty && (
+      {hasChanges && (
         <Button
           label="Discard changes"
           variant="ghost"

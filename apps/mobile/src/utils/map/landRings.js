@@ -2,28 +2,35 @@ import { feature } from "topojson-client";
 import { unwrapPoints } from "#utils/map/routes";
 import { getBounds, projectToWorld } from "#utils/map/viewport";
 
+const SOUTH_POLE_Y = 10;
+
 let landRings;
 
 function projectRing(positions) {
-  const coordinates = unwrapPoints(
-    positions.map((position) => ({ lng: position[0], lat: position[1] })),
-    0,
-  );
-  const startLng = coordinates[0].lng;
-  const endLng = coordinates.at(-1).lng;
-  // Antarctica circles the globe, so its ring is closed through the pole.
-  if (startLng !== endLng) {
-    coordinates.push({ lng: endLng, lat: -90 }, { lng: startLng, lat: -90 });
+  const coordinates = positions.map((position) => ({
+    lng: position[0],
+    lat: position[1],
+  }));
+  const points = unwrapPoints(coordinates, 0).map(projectToWorld);
+  const startX = points[0].x;
+  const endX = points.at(-1).x;
+  // Antarctica circles the globe, so its ring is closed below any viewport.
+  if (startX !== endX) {
+    points.push({ x: endX, y: SOUTH_POLE_Y }, { x: startX, y: SOUTH_POLE_Y });
   }
-  const points = coordinates.map(projectToWorld);
   return { points, bounds: getBounds(points) };
+}
+
+/** The topology also has a ring around the South Pole itself. */
+function isCoastline([[, lat]]) {
+  return lat > -89;
 }
 
 function decodeLandRings() {
   // Required here, so that launching the app does not build the 60,000-point topology.
   const topology = require("world-atlas/land-50m.json");
   const [land] = feature(topology, topology.objects.land).features;
-  return land.geometry.coordinates.flat().map(projectRing);
+  return land.geometry.coordinates.flat().filter(isCoastline).map(projectRing);
 }
 
 /** Every coastline as `{ points, bounds }` in world units. Decoded and projected on first use. */

@@ -13,10 +13,13 @@ import {
   listWishes,
   updateWish,
 } from "#api/wishes/wishes";
-import { respondToWrite } from "#utils/coupleWrites";
+import {
+  createRecordWriteHandler,
+  createWriteHandler,
+} from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
 import { readCursor } from "#utils/paging";
-import { readBody, readIdParam, readQuery } from "#utils/request";
+import { readQuery } from "#utils/request";
 
 const listQuerySchema = yup.object({ ownerId: createIdField() });
 
@@ -34,18 +37,10 @@ export const wishRoutes = new Hono()
       await listWishes(c.var.db, c.var.viewer, { ownerId, cursor }),
     );
   })
-  .post("/wishes", requireCouple, async (c) => {
-    const input = await readBody(c, wishSchema);
-    return respondToWrite(c, (tx, viewer) => createWish(tx, viewer, input));
-  })
-  .patch("/wishes/:id", requireCouple, async (c) => {
-    const id = readIdParam(c);
-    const changes = await readBody(c, wishChangesSchema);
-    return respondToWrite(c, (tx, viewer) =>
-      updateWish(tx, viewer, id, changes),
-    );
-  })
-  .delete("/wishes/:id", requireCouple, (c) => {
-    const id = readIdParam(c);
-    return respondToWrite(c, (tx, viewer) => deleteWish(tx, viewer, id));
-  });
+  .post("/wishes", requireCouple, createWriteHandler(createWish, wishSchema))
+  .patch(
+    "/wishes/:id",
+    requireCouple,
+    createRecordWriteHandler(updateWish, wishChangesSchema),
+  )
+  .delete("/wishes/:id", requireCouple, createRecordWriteHandler(deleteWish));
