@@ -6,12 +6,14 @@ import { useReminderSchedule } from "#hooks/useReminderSchedule";
 import { useServices } from "#hooks/useServices";
 import { useTimeZoneReport } from "#hooks/useTimeZoneReport";
 import { useTodoQuery } from "#hooks/useTodos";
+import { useTrips } from "#hooks/useTrips";
 import { useWidgetSync } from "#hooks/useWidgetSync";
 
 function PairedDeviceSync() {
   useDayRollover();
-  // The to-do list must be whole offline, even if its tab was never opened.
+  // These lists must be available offline, even if their tabs were never opened.
   useTodoQuery();
+  useTrips();
   useWidgetSync();
   useReminderSchedule();
   useNotificationListener();
