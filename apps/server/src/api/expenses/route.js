@@ -10,18 +10,8 @@ import {
   updateExpense,
 } from "#api/expenses/expenses";
 import { listOpenBalances, settleMemory } from "#api/expenses/settlement";
-import { respondToWrite } from "#utils/coupleWrites";
+import { createRecordWriteHandler } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readBody, readIdParam } from "#utils/request";
-
-/** Returns a handler that calls `applyWrite(tx, viewer, id, body)`. */
-function createWriteHandler(schema, applyWrite) {
-  return async (c) => {
-    const id = readIdParam(c);
-    const body = await readBody(c, schema);
-    return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, id, body));
-  };
-}
 
 export const expenseRoutes = new Hono()
   .get("/balances", requireCouple, async (c) => {
@@ -30,19 +20,20 @@ export const expenseRoutes = new Hono()
   .post(
     "/memories/:id/expenses",
     requireCouple,
-    createWriteHandler(expenseSchema, createExpense),
+    createRecordWriteHandler(createExpense, expenseSchema),
   )
   .put(
     "/memories/:id/settlement",
     requireCouple,
-    createWriteHandler(settlementSchema, settleMemory),
+    createRecordWriteHandler(settleMemory, settlementSchema),
   )
   .patch(
     "/expenses/:id",
     requireCouple,
-    createWriteHandler(expenseChangesSchema, updateExpense),
+    createRecordWriteHandler(updateExpense, expenseChangesSchema),
   )
-  .delete("/expenses/:id", requireCouple, (c) => {
-    const id = readIdParam(c);
-    return respondToWrite(c, (tx, viewer) => deleteExpense(tx, viewer, id));
-  });
+  .delete(
+    "/expenses/:id",
+    requireCouple,
+    createRecordWriteHandler(deleteExpense),
+  );

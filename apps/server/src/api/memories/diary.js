@@ -6,7 +6,11 @@ import {
 import { buildPage, PAGE_SIZE } from "#utils/paging";
 import { createTextMatcher } from "#utils/textSearch";
 
-const SEARCH_BATCH_SIZE = 200;
+const SEARCH_BATCH = {
+  columns: sql`id, date, created_at, title, text, place,
+    ARRAY(SELECT name::text FROM expenses WHERE memory_id = memories.id) AS expense_names`,
+  limit: 200,
+};
 
 /** Each condition has a partial index in the diary's order. */
 export const DIARY_VIEWS = {
@@ -19,16 +23,18 @@ function getSortKey({ date, createdAt, id }) {
   return { date, createdAt, id };
 }
 
-function queryMemories(db, viewer, { view, tripId }, cursor, limit) {
+function queryMemories(db, viewer, filters, { columns, limit }) {
+  const { view, tripId, ids, cursor } = filters;
   const conditions = [
     sql`couple_id = ${viewer.couple.id}`,
     DIARY_VIEWS[view],
     tripId && sql`trip_id = ${tripId}`,
+    ids && sql`id = ANY(${ids})`,
     cursor &&
       sql`(date, created_at, id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`,
   ];
   return db.query(sql`
-    SELECT ${buildMemoryColumns(viewer)} FROM memories
+    SELECT ${columns} FROM memories
     WHERE ${join(conditions.filter(Boolean), " AND ")}
     ORDER BY date DESC, created_at DESC, id DESC
     LIMIT ${limit}`);
@@ -39,37 +45,36 @@ function listSearchableTexts({ unseal }, row) {
     unseal(row.title),
     unseal(row.text),
     unseal(row.place)?.placeName,
-    ...row.expenses.map(({ name }) => unseal(name)),
+    ...row.expenseNames.map(unseal),
   ];
 }
 
 // Sealed text cannot be indexed, so rows are unsealed in batches until a page is full.
-async function searchMemories(db, viewer, filters, cursor) {
+async function findMatchingIds(db, viewer, filters) {
   const matchesQuery = createTextMatcher(filters.q);
   const isMatch = (row) =>
     matchesQuery(listSearchableTexts(viewer.sealer, row));
-  const matches = [];
-  let lastRow = cursor;
-  while (matches.length <= PAGE_SIZE) {
+  const ids = [];
+  let { cursor } = filters;
+  while (ids.length <= PAGE_SIZE) {
     const rows = await queryMemories(
       db,
       viewer,
-      filters,
-      lastRow,
-      SEARCH_BATCH_SIZE,
+      { ...filters, cursor },
+      SEARCH_BATCH,
     );
-    matches.push(...rows.filter(isMatch));
-    if (rows.length < SEARCH_BATCH_SIZE) break;
-    lastRow = rows.at(-1);
+    ids.push(...rows.filter(isMatch).map(({ id }) => id));
+    if (rows.length < SEARCH_BATCH.limit) break;
+    cursor = rows.at(-1);
   }
-  return matches;
+  return ids;
 }
 
-/** One page, newest first. `filters` is `{ view, tripId?, q? }`. */
-export async function listMemories(db, viewer, filters, cursor) {
-  const candidates = filters.q
-    ? await searchMemories(db, viewer, filters, cursor)
-    : await queryMemories(db, viewer, filters, cursor, PAGE_SIZE + 1);
+/** One page, newest first. `filters` is `{ view, tripId?, q?, cursor? }`. */
+export async function listMemories(db, viewer, filters) {
+  const ids = filters.q && (await findMatchingIds(db, viewer, filters));
+  const page = { columns: buildMemoryColumns(viewer), limit: PAGE_SIZE + 1 };
+  const candidates = await queryMemories(db, viewer, { ...filters, ids }, page);
   const { rows, nextCursor } = buildPage(candidates, getSortKey);
   return {
     memories: await presentMemoryPreviews(db, viewer, rows),

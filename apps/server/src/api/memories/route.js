@@ -21,10 +21,14 @@ import {
 import { createMemory, updateMemory } from "#api/memories/memories";
 import { getMemory } from "#api/memories/presentMemories";
 import { deleteReplacedText } from "#api/memories/replacedTexts";
-import { respondToWrite } from "#utils/coupleWrites";
+import {
+  createRecordWriteHandler,
+  createWriteHandler,
+  respondToWrite,
+} from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
 import { readCursor } from "#utils/paging";
-import { readBody, readIdParam, readQuery } from "#utils/request";
+import { readIdParam, readQuery } from "#utils/request";
 
 const listQuerySchema = yup.object({
   view: createChoiceField(Object.keys(DIARY_VIEWS)).default("diary"),
@@ -43,17 +47,19 @@ const attachmentSchema = yup.object({
   mediaKey: createIdField().required(),
 });
 
-/** Calls `applyWrite(tx, viewer, memoryId, input)` for the memory in the path. */
-function respondToMemoryWrite(c, applyWrite, input) {
-  const id = readIdParam(c);
-  return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, id, input));
+/** A handler that calls `applyWrite(tx, viewer, memoryId, childId)` with the path's two ids. */
+function createChildWriteHandler(applyWrite, childParam) {
+  return (c) => {
+    const ids = [readIdParam(c), readIdParam(c, childParam)];
+    return respondToWrite(c, (tx, viewer) => applyWrite(tx, viewer, ...ids));
+  };
 }
 
 export const memoryRoutes = new Hono()
   .get("/memories", requireCouple, async (c) => {
-    const filters = readQuery(c, listQuerySchema);
     const cursor = readCursor(c, CURSOR_FIELDS);
-    return c.json(await listMemories(c.var.db, c.var.viewer, filters, cursor));
+    const filters = { ...readQuery(c, listQuerySchema), cursor };
+    return c.json(await listMemories(c.var.db, c.var.viewer, filters));
   })
   .get("/memories/summary", requireCouple, async (c) => {
     return c.json(await getDiarySummary(c.var.db, c.var.viewer));
@@ -61,35 +67,41 @@ export const memoryRoutes = new Hono()
   .get("/memories/:id", requireCouple, async (c) => {
     return c.json(await getMemory(c.var.db, c.var.viewer, readIdParam(c)));
   })
-  .post("/memories", requireCouple, async (c) => {
-    const input = await readBody(c, memorySchema);
-    return respondToWrite(c, (tx, viewer) => createMemory(tx, viewer, input));
-  })
-  .patch("/memories/:id", requireCouple, removeFilesAfterWrite, async (c) => {
-    const changes = await readBody(c, memoryChangesSchema);
-    return respondToMemoryWrite(c, updateMemory, changes);
-  })
-  .delete("/memories/:id", requireCouple, (c) => {
-    return respondToMemoryWrite(c, deleteMemory);
-  })
-  .post("/memories/:id/restore", requireCouple, (c) => {
-    return respondToMemoryWrite(c, restoreMemory);
-  })
-  .post("/memories/:id/attachments", requireCouple, async (c) => {
-    const input = await readBody(c, attachmentSchema);
-    return respondToMemoryWrite(c, addAttachment, input);
-  })
+  .post(
+    "/memories",
+    requireCouple,
+    createWriteHandler(createMemory, memorySchema),
+  )
+  .patch(
+    "/memories/:id",
+    requireCouple,
+    removeFilesAfterWrite,
+    createRecordWriteHandler(updateMemory, memoryChangesSchema),
+  )
+  .delete(
+    "/memories/:id",
+    requireCouple,
+    createRecordWriteHandler(deleteMemory),
+  )
+  .post(
+    "/memories/:id/restore",
+    requireCouple,
+    createRecordWriteHandler(restoreMemory),
+  )
+  .post(
+    "/memories/:id/attachments",
+    requireCouple,
+    createRecordWriteHandler(addAttachment, attachmentSchema),
+  )
   .delete(
     "/memories/:id/attachments/:attachmentId",
     requireCouple,
     removeFilesAfterWrite,
-    (c) => {
-      const attachmentId = readIdParam(c, "attachmentId");
-      return respondToMemoryWrite(c, deleteAttachment, attachmentId);
-    },
+    createChildWriteHandler(deleteAttachment, "attachmentId"),
   )
-  .delete("/memories/:id/replaced-texts/:textId", requireCouple, (c) => {
-    const textId = readIdParam(c, "textId");
-    return respondToMemoryWrite(c, deleteReplacedText, textId);
-  })
+  .delete(
+    "/memories/:id/replaced-texts/:textId",
+    requireCouple,
+    createChildWriteHandler(deleteReplacedText, "textId"),
+  )
   .route("/", expenseRoutes);
