@@ -5,9 +5,13 @@ import { usePendingWrites } from "#hooks/usePendingWrites";
 import { overlayMemories } from "#utils/memories/overlay";
 import { MEMORY_WRITE_KIND } from "#utils/memories/writes";
 
-function findListedMemory(queryClient, id) {
+/** The copy of the memory in a list that was fetched after the timestamp `updatedAt`. */
+function findListedMemory(queryClient, id, updatedAt) {
   return queryClient
-    .getQueriesData({ queryKey: MEMORY_LISTS_KEY })
+    .getQueriesData({
+      queryKey: MEMORY_LISTS_KEY,
+      predicate: ({ state }) => state.dataUpdatedAt > updatedAt,
+    })
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => page.memories)
     .find((memory) => memory.id === id);
@@ -19,7 +23,7 @@ export function useMemoryWrites(id) {
   return writes.filter(({ meta }) => meta.memoryId === id);
 }
 
-/** Falls back to a list's copy, so that a memory opens at once and offline. */
+/** Falls back to a list's newer copy, so that a memory opens at once and offline. */
 export function useMemory(id) {
   const queryClient = useQueryClient();
   const writes = useMemoryWrites(id).filter(
@@ -34,7 +38,10 @@ export function useMemory(id) {
   });
   if (query.error?.status === 404) return { query, isPurged: true };
 
-  const storedMemory = query.data ?? findListedMemory(queryClient, id);
+  const needsFallback = !query.data || query.isPaused || query.isError;
+  const storedMemory =
+    (needsFallback && findListedMemory(queryClient, id, query.dataUpdatedAt)) ||
+    query.data;
   const [memory] = overlayMemories(storedMemory ? [storedMemory] : [], writes);
   return { query, memory };
 }

@@ -9,6 +9,7 @@ import { useServices } from "#hooks/useServices";
 import {
   buildEditWrites,
   changeExpense,
+  isObsoleteWrite,
   listEditFiles,
   NO_EDITS,
 } from "#utils/memories/edits";
@@ -19,7 +20,11 @@ import { pickChangedValues } from "#utils/pickChangedValues";
 /** A new memory has one draft in the diary and one in each trip. */
 export function getMemoryDraftKeys({ id, tripId }, { isNew }) {
   const scope = isNew ? `new:${tripId ?? "diary"}` : id;
-  return { fields: `memory:${scope}:fields`, edits: `memory:${scope}:edits` };
+  return {
+    fields: `memory:${scope}:fields`,
+    edits: `memory:${scope}:edits`,
+    origin: `memory:${scope}:origin`,
+  };
 }
 
 function buildFormValues({ title, date, text, tripId, placeName, lat, lng }) {
@@ -41,13 +46,6 @@ function buildFieldWrites(form, memory, { baseText, text, ...values }, isNew) {
   return hasChanges ? [buildUpdateWrite(memory, changes)] : [];
 }
 
-/** Saves the untouched field `name` in the draft, because its default may differ on resuming. */
-function usePinnedValue({ getValues, setValue }, name, isPinned) {
-  useEffect(() => {
-    if (isPinned) setValue(name, getValues(name));
-  }, [getValues, isPinned, name, setValue]);
-}
-
 /** The editor's draft of `memory`. `preview` is the memory as it will be once saved. */
 export function useMemoryEditor(memory, { isNew, onSaved }) {
   const outbox = useOutbox();
@@ -55,19 +53,24 @@ export function useMemoryEditor(memory, { isNew, onSaved }) {
   const queuedWrites = useMemoryWrites(memory.id);
   const draftKeys = getMemoryDraftKeys(memory, { isNew });
   const [edits, setEdits, clearEdits] = useDraft(draftKeys.edits, NO_EDITS);
+  const [origin, setOrigin, clearOrigin] = useDraft(draftKeys.origin, {});
   const form = useDraftForm(draftKeys.fields, {
     resolver: yupResolver(memoryFormSchema),
-    defaultValues: buildFormValues(memory),
+    defaultValues: { ...buildFormValues(memory), ...origin },
   });
   const { isDirty, dirtyFields } = form.formState;
   const editWrites = buildEditWrites(memory, edits);
   const hasChanges = isDirty || editWrites.length > 0;
 
-  usePinnedValue(form, "date", isNew && hasChanges);
-  usePinnedValue(form, "baseText", Boolean(dirtyFields.text));
+  // Today's date and the stored text can both change before the draft is resumed.
+  useEffect(() => {
+    const { date, baseText } = form.getValues();
+    if (isNew) setOrigin(hasChanges ? { date } : {});
+    else if (dirtyFields.text) setOrigin({ baseText });
+  }, [dirtyFields.text, form, hasChanges, isNew, setOrigin]);
 
   function clearDraft() {
-    return Promise.all([form.clearDraft(), clearEdits()]);
+    return Promise.all([form.clearDraft(), clearEdits(), clearOrigin()]);
   }
 
   async function saveValues(values) {
@@ -76,10 +79,10 @@ export function useMemoryEditor(memory, { isNew, onSaved }) {
       ...buildFieldWrites(form, titledMemory, values, isNew),
       ...buildEditWrites(titledMemory, edits),
     ];
-    const removedUploads = queuedWrites.filter(({ recordKey }) =>
-      edits.removedAttachmentIds.includes(recordKey),
+    const obsoleteWrites = queuedWrites.filter((write) =>
+      isObsoleteWrite(write, edits),
     );
-    await Promise.all(removedUploads.map(({ id }) => outbox.discard(id)));
+    await Promise.all(obsoleteWrites.map(({ id }) => outbox.discard(id)));
     await Promise.all(writes.map(outbox.enqueue));
     onSaved();
     await clearDraft();

@@ -60,7 +60,9 @@ export default function MemoriesScreen({ navigation }) {
         key={searchText || "diary"}
         query={query}
         memories={memories}
-        header={searchText ? null : <DiaryShortcuts />}
+        header={
+          searchText ? null : <DiaryShortcuts refreshing={query.isRefetching} />
+        }
         empty={
           searchText ? (
             <EmptyState

@@ -8,7 +8,7 @@ export function BalanceText({ balances, ...textProps }) {
   const tw = useTw();
   const { partner } = useCouple();
   return (
-    <View style={tw("gap-0.5")}>
+    <View style={tw("gap-1.5")}>
       {describeBalances(balances, partner.name).map((sentence) => (
         <Text key={sentence} {...textProps}>
           {sentence}

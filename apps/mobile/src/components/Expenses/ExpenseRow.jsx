@@ -16,19 +16,20 @@ export function ExpenseRow({ expense, onPress }) {
   return (
     <Container
       onPress={onPress}
-      style={tw("min-h-11 flex-row items-center gap-3")}
+      style={tw("min-h-11 flex-row items-center gap-2.5")}
     >
       <AvatarBadge avatar={payer.avatar} />
-      <View style={tw("flex-1")}>
-        <Text variant="strong">{expense.name}</Text>
-        <Text variant="caption">{payer.name} paid</Text>
-      </View>
-      <View style={tw("max-w-[50%] flex-row items-center gap-1")}>
-        <Text className="shrink font-black">
+      <View style={tw("flex-1 flex-row flex-wrap items-center gap-x-3")}>
+        <View style={tw("min-w-28 flex-1")}>
+          <Text variant="strong">{expense.name}</Text>
+          <Text variant="caption">{payer.name} paid</Text>
+        </View>
+
+        <Text className="font-black">
           {formatMoney(expense.amountCents, expense.currency)}
         </Text>
-        {onPress && <Icon icon={ChevronRight} color="muted" size={18} />}
       </View>
+      {onPress && <Icon icon={ChevronRight} color="muted" size={18} />}
     </Container>
   );
 }

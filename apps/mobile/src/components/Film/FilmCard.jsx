@@ -4,6 +4,7 @@ import Clapperboard from "lucide-react-native/icons/clapperboard";
 import Play from "lucide-react-native/icons/play";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
+import { FilmPoster } from "#components/Film/FilmPoster";
 import { Button } from "#components/ui/Button";
 import { Card } from "#components/ui/Card";
 import { ChoiceChips } from "#components/ui/ChoiceChips";
@@ -48,11 +49,7 @@ function FilmLauncher({ years }) {
     .reverse();
   return (
     <>
-      <ListRow
-        icon={Clapperboard}
-        title="Starring the two of you"
-        subtitle="A few minutes of your photos and videos, in the order you lived them."
-      />
+      <FilmPoster />
       {years.length > 1 && (
         <ChoiceChips
           label="Period"

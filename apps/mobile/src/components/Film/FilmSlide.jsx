@@ -41,7 +41,7 @@ export function FilmSlide({ media, index, playback, progress }) {
       <MediaImage
         media={media}
         blurRadius={40}
-        className="absolute inset-0 opacity-50"
+        className="absolute -inset-16 opacity-60"
       />
       {media.kind === "video" ? (
         <VideoPlayer

@@ -1,6 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { useReducedMotion } from "react-native-reanimated";
 import { MemoryCard } from "#components/Memories/MemoryCard";
 import { PagedList } from "#components/ui/PagedList";
 import { Text } from "#components/ui/Text";
@@ -15,7 +14,7 @@ export function DiaryList({ memories, ...listProps }) {
   const today = useLocalDate();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const canCycle = !useReducedMotion() && isFocused && isForeground;
+  const canCycle = isFocused && isForeground;
   const [visibleIds, setVisibleIds] = useState([]);
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }) => setVisibleIds(viewableItems.map(({ key }) => key)),

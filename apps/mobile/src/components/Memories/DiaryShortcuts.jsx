@@ -4,10 +4,12 @@ import Trash from "lucide-react-native/icons/trash";
 import Wallet from "lucide-react-native/icons/wallet";
 import { View } from "react-native";
 import { Chip } from "#components/ui/Chip";
+import { Spinner } from "#components/ui/Spinner";
 import { useDiarySummary } from "#hooks/useDiarySummary";
 import { useTw } from "#hooks/useTw";
 
-export function DiaryShortcuts() {
+/** Also holds the spinner, for which the header has no room beside its three actions. */
+export function DiaryShortcuts({ refreshing }) {
   const tw = useTw();
   const navigation = useNavigation();
   const { hasDraft, hasUnsettled, hasDeleted } = useDiarySummary();
@@ -29,6 +31,11 @@ export function DiaryShortcuts() {
           {...chipProps}
         />
       ))}
+      {refreshing && (
+        <View style={tw("absolute right-1 top-1")}>
+          <Spinner aria-label="Refreshing" />
+        </View>
+      )}
     </View>
   );
 }

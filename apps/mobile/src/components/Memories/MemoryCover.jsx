@@ -1,5 +1,6 @@
 import { listCoverCycle } from "@twomorrow/rules";
 import { useEffect, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 import { MediaImage } from "#components/Media/MediaImage";
 
 const CYCLE_INTERVAL_MS = 3500;
@@ -10,7 +11,7 @@ const CROSS_FADE_MS = 700;
 export function MemoryCover({ memory, isCycling }) {
   const [step, setStep] = useState(0);
   const covers = listCoverCycle(memory).filter(({ media }) => media);
-  const isRunning = isCycling && covers.length > 1;
+  const isRunning = !useReducedMotion() && isCycling && covers.length > 1;
 
   useEffect(() => {
     if (!isRunning) return undefined;
@@ -26,7 +27,7 @@ export function MemoryCover({ memory, isCycling }) {
     <MediaImage
       media={covers[step % covers.length].media}
       transition={CROSS_FADE_MS}
-      className="aspect-2/1 w-full rounded-t-[21px] bg-soft"
+      className="aspect-video w-full rounded-t-[21px] bg-soft"
     />
   );
 }

@@ -58,9 +58,8 @@ export function MemoryDetails({ memory }) {
             label="Delete memory"
             icon={Trash}
             variant="danger"
-            small
             onPress={handleDelete}
-            className="mt-2 self-center"
+            className="mt-2"
           />
         </>
       )}

@@ -54,7 +54,7 @@ export function ReplacedTextCard({ memory, replacedText }) {
             disabled={!canMerge}
             loading={merge.isPending}
             onPress={() => merge.mutate(mergedText)}
-            className="flex-1"
+            className="flex-1 px-2"
           />
           <Button
             label="Discard"

@@ -42,6 +42,7 @@ function AddTile({ isWide, ...props }) {
 
 /** `editor` is the result of `useAttachmentEditor`. */
 export function EditableGrid({ memory, editor }) {
+  const tw = useTw();
   const { attachments } = memory;
   const writes = useMemoryWrites(memory.id);
   const coverId = findCover(memory)?.id;
@@ -64,13 +65,11 @@ export function EditableGrid({ memory, editor }) {
           label={id === coverId ? `${label}, cover` : label}
           onPress={() => setSelectedId(id)}
         >
-          {id === coverId && (
-            <Chip
-              label="Cover"
-              variant="overlay"
-              className="absolute left-1.5 top-1.5 py-1"
-            />
-          )}
+          <View style={tw("absolute inset-0 p-1.5")}>
+            {id === coverId && (
+              <Chip label="Cover" variant="overlay" className="py-1" />
+            )}
+          </View>
         </AttachmentTile>
       </DraggableCell>
     );

@@ -5,41 +5,22 @@ import { VoiceRecorder } from "#components/Media/VoiceRecorder";
 import { AttachmentsCard } from "#components/MemoryEditor/AttachmentsCard";
 import { TripField } from "#components/MemoryEditor/TripField";
 import { PlaceField } from "#components/Place/PlaceField";
-import { Button } from "#components/ui/Button";
+import { RecordEditor } from "#components/RecordEditor/RecordEditor";
 import { Card } from "#components/ui/Card";
 import { DateField } from "#components/ui/DateField";
 import { FormField } from "#components/ui/FormField";
-import { Screen } from "#components/ui/Screen";
-import { Text } from "#components/ui/Text";
 import { useAttachmentEditor } from "#hooks/useAttachmentEditor";
 import { useDraftToast } from "#hooks/useDraftToast";
 import { useMemoryEditor } from "#hooks/useMemoryEditor";
 import { useLocalDate } from "#hooks/useNow";
-import { confirmDiscard } from "#utils/confirm";
 
-function DraftNotice({ onDiscard }) {
-  return (
-    <Card className="flex-row items-center">
-      <Text variant="caption" className="flex-1">
-        Your draft stays on this phone until you save it.
-      </Text>
-      <Button
-        label="Discard draft"
-        variant="danger"
-        small
-        onPress={onDiscard}
-      />
-    </Card>
-  );
-}
-
-export function MemoryForm({ memory, isNew }) {
+export function MemoryForm({ memory, isNew = false }) {
   const navigation = useNavigation();
   const today = useLocalDate();
   const editor = useMemoryEditor(memory, { isNew, onSaved: handleSaved });
   const attachmentEditor = useAttachmentEditor(editor);
   const suppressDraftToast = useDraftToast(editor.hasChanges);
-  const { control, formState } = editor.form;
+  const { control } = editor.form;
 
   function handleSaved() {
     suppressDraftToast();
@@ -47,25 +28,20 @@ export function MemoryForm({ memory, isNew }) {
     else navigation.goBack();
   }
 
-  async function handleDiscard() {
-    if (!(await confirmDiscard())) return;
+  function handleDiscard() {
     suppressDraftToast();
-    navigation.goBack();
-    await editor.discardDraft();
+    return editor.discardDraft();
   }
 
   return (
-    <Screen
-      title={isNew ? "New memory" : "Edit memory"}
-      back
-      footer={
-        <Button
-          label="Save memory"
-          loading={formState.isSubmitting}
-          disabled={Boolean(attachmentEditor.progress)}
-          onPress={editor.saveMemory}
-        />
-      }
+    <RecordEditor
+      noun="memory"
+      isNew={isNew}
+      form={editor.form}
+      submit={editor.saveMemory}
+      hasChanges={editor.hasChanges}
+      disabled={Boolean(attachmentEditor.progress)}
+      onDiscard={handleDiscard}
     >
       <Card>
         <FormField
@@ -115,7 +91,6 @@ export function MemoryForm({ memory, isNew }) {
         />
       </Card>
       <ExpensesCard memory={editor.preview} onChange={editor.changeExpense} />
-      {editor.hasChanges && <DraftNotice onDiscard={handleDiscard} />}
-    </Screen>
+    </RecordEditor>
   );
 }

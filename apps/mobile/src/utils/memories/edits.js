@@ -68,6 +68,13 @@ export function listEditFiles({ addedAttachments, voice }) {
   return [...addedAttachments, voice].map((item) => item?.file).filter(Boolean);
 }
 
+/** True for a queued `write` whose attachment or voice note `edits` remove or replace. */
+export function isObsoleteWrite({ recordKey, meta }, edits) {
+  return meta.action === "setVoice"
+    ? edits.voice !== null
+    : edits.removedAttachmentIds.includes(recordKey);
+}
+
 /** Removals come before additions, so that replacing a photo works at the limit. */
 export function buildEditWrites(memory, edits) {
   const hasLayout = Object.keys(edits.layout).length > 0;
