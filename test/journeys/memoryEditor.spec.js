@@ -1,0 +1,157 @@
+import { createVideo } from "@twomorrow/dev/media/video";
+import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import { attachPhotos, createMemory } from "@twomorrow/test/memories";
+import {
+  buildPhotoFile,
+  openMemory,
+  pickFiles,
+  startMemory,
+} from "@twomorrow/test/memoryScreens";
+import { createTrip } from "@twomorrow/test/trips";
+
+const UPLOAD_TIMEOUT = { timeout: 60_000 };
+const LONG_PRESS_MS = 600;
+
+async function getNewestMemory(user) {
+  return (await user.get("/memories")).memories[0];
+}
+
+async function dragTile(page, source, target) {
+  await source.hover();
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  const { x, y, width } = await target.boundingBox();
+  await page.mouse.move(x + width / 2, y + width / 2, { steps: 5 });
+  await page.mouse.up();
+}
+
+test("acceptance 8: selecting 51 items attaches 50 and shows the limit", async ({
+  alex,
+}) => {
+  const { page, api } = alex;
+  const video = {
+    name: "clip.webm",
+    mimeType: "video/webm",
+    buffer: await createVideo({ seed: 1 }),
+  };
+  const photos = await Promise.all(
+    Array.from({ length: 50 }, (_, seed) =>
+      buildPhotoFile(seed, { width: 160, height: 120 }),
+    ),
+  );
+  await startMemory(alex, "The wedding");
+
+  await pickFiles(page, [video, ...photos]);
+
+  await expect(page.getByRole("alert")).toContainText(
+    "A memory holds up to 50 photos and videos.",
+    UPLOAD_TIMEOUT,
+  );
+  await expect(
+    page.getByRole("button", { name: /^(Photo|Video) \d+ of 50/ }),
+  ).toHaveCount(50);
+  await page.getByRole("button", { name: "Save memory" }).click();
+  await expect
+    .poll(
+      async () =>
+        (await getNewestMemory(api))?.attachments.map(({ kind }) => kind),
+      UPLOAD_TIMEOUT,
+    )
+    .toEqual(["video", ...Array(49).fill("photo")]);
+});
+
+test("a memory written offline survives two restarts and reaches the partner whole", async ({
+  couple,
+  openPhone,
+}) => {
+  const alex = await openPhone(couple.alex, { permissions: ["microphone"] });
+  const { page } = alex;
+  await alex.openTab("Memories");
+  await page.getByText("Your diary starts here").waitFor();
+  await checkScreen(page, "memories-empty");
+  await alex.goOffline();
+  await startMemory(alex, "Midnight on the roof");
+  await checkScreen(page, "memory-editor-new");
+  await page.getByRole("textbox", { name: "The story" }).fill("One blanket.");
+  await pickFiles(page, [await buildPhotoFile(1), await buildPhotoFile(2)]);
+  await page.getByRole("button", { name: "Photo 2 of 2" }).waitFor();
+  await page.getByRole("button", { name: "Record a voice note" }).click();
+  await page.getByText(/^0:0[2-9]/).waitFor();
+  await page.getByRole("button", { name: "Stop recording" }).click();
+  await page.getByRole("button", { name: "Delete voice note" }).waitFor();
+  await checkScreen(page, "memory-editor-draft");
+
+  await alex.restart();
+  await alex.openTab("Memories");
+  await page.getByRole("button", { name: "Your draft" }).click();
+  await page.getByRole("button", { name: "Save memory" }).click();
+  await page.getByRole("button", { name: "Photo 2 of 2, Waiting" }).waitFor();
+  await alex.restart();
+  await openMemory(alex, "Midnight on the roof");
+  await checkScreen(page, "memory-offline");
+  await alex.goOnline();
+
+  await expect
+    .poll(() => getNewestMemory(couple.sam))
+    .toMatchObject({
+      title: "Midnight on the roof",
+      text: "One blanket.",
+      attachments: [{ kind: "photo" }, { kind: "photo" }],
+      voice: { kind: "audio" },
+    });
+});
+
+test("the editor changes the order, the cover and the trip", async ({
+  couple,
+  openPhone,
+}) => {
+  const trip = await createTrip(couple);
+  const memory = await createMemory(couple.sam);
+  const [first, second, third, fourth] = await attachPhotos(
+    couple.sam,
+    memory,
+    4,
+  );
+  const alex = await openPhone(couple.alex);
+  const { page } = alex;
+  const getTile = (position) =>
+    page.getByRole("button", { name: `Photo ${position} of` });
+  await openMemory(alex, memory.title);
+  await page.getByRole("button", { name: "Edit memory" }).click();
+
+  await page.getByRole("button", { name: "Trip", exact: true }).click();
+  await page.getByRole("button", { name: trip.title }).click();
+  await dragTile(page, getTile(1), getTile(3));
+  await getTile(4).click();
+  await page.getByRole("button", { name: "Move earlier" }).click();
+  await checkScreen(page, "memory-attachment-sheet");
+  await page.getByRole("button", { name: "Make it the cover" }).click();
+  await page.getByRole("button", { name: "Save memory" }).click();
+
+  await expect
+    .poll(() => getNewestMemory(couple.sam))
+    .toMatchObject({
+      tripId: trip.id,
+      coverId: fourth.id,
+      attachments: [second, third, fourth, first].map(({ id }) => ({ id })),
+    });
+  await page.getByRole("button", { name: trip.title }).click();
+  await expect(page.getByRole("button", { name: memory.title })).toBeVisible();
+});
+
+test("a memory made at 21:30 in New York is filed under that evening", async ({
+  server,
+  couple,
+  openPhone,
+}) => {
+  server.clock.setTime("2027-03-15T21:30:00-04:00");
+  const alex = await openPhone(couple.alex, { timezoneId: "America/New_York" });
+
+  await startMemory(alex, "Late pizza");
+  await alex.page.getByRole("button", { name: "Save memory" }).click();
+
+  await expect(alex.page.getByText("Monday 15 March").last()).toBeVisible();
+  await expect
+    .poll(() => getNewestMemory(couple.sam))
+    .toMatchObject({ date: "2027-03-15" });
+});
