@@ -12,7 +12,6 @@ import {
 } from "./money.js";
 import { createPlaceFields } from "./places.js";
 
-export const MEMORY_TITLE_MAX_LENGTH = 120;
 export const MEMORY_TEXT_MAX_LENGTH = 10_000;
 export const MEMORY_RETENTION_DAY_COUNT = 30;
 export const MAX_ATTACHMENT_COUNT = 50;
@@ -21,6 +20,7 @@ export const FILM_MIN_MEDIA_COUNT = 10;
 export const ATTACHMENT_LIMIT_MESSAGE = `A memory holds up to ${MAX_ATTACHMENT_COUNT} photos and videos.`;
 export const EXPENSE_LIMIT_MESSAGE = `A memory holds up to ${MAX_EXPENSE_COUNT} expenses.`;
 
+const MEMORY_TITLE_MAX_LENGTH = 120;
 const EXPENSE_NAME_MAX_LENGTH = 80;
 const MAX_COVER_COUNT = 8;
 
