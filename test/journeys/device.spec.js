@@ -39,9 +39,9 @@ test("a nudge arrives live, once a minute, and is never queued", async ({
   await expect(alex.page.getByText("another in a minute")).toBeVisible();
 
   await sam.goOffline();
-  await pressButton(sam, "Send one back");
-  await expect(sam.page.getByText("This needs network")).toBeVisible();
   await pressButton(sam, "Dismiss");
+  await pressButton(sam, "thinking of you");
+  await expect(sam.page.getByText("This needs network")).toBeVisible();
   await sam.goOnline();
   await expect.poll(() => sam.api.get("/nudges")).toEqual({ nudge: null });
   expect(await alex.api.get("/nudges")).toEqual({ nudge: null });

@@ -1,4 +1,6 @@
 import { feature } from "topojson-client";
+// babel.config.js turns this import into a string.
+import landJson from "world-atlas/land-50m.json";
 import { unwrapPoints } from "#utils/map/routes";
 import { getBounds, projectToWorld } from "#utils/map/viewport";
 
@@ -27,8 +29,7 @@ function isCoastline([[, lat]]) {
 }
 
 function decodeLandRings() {
-  // Required here, so that launching the app does not build the 60,000-point topology.
-  const topology = require("world-atlas/land-50m.json");
+  const topology = JSON.parse(landJson);
   const [land] = feature(topology, topology.objects.land).features;
   return land.geometry.coordinates.flat().filter(isCoastline).map(projectRing);
 }

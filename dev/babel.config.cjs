@@ -1,0 +1,1 @@
+module.exports = require("@twomorrow/mobile/babel.config");
