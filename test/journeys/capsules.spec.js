@@ -1,13 +1,14 @@
 import { uploadPicture } from "@twomorrow/dev/media/uploads";
 import { DAY_MS } from "@twomorrow/rules";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { expectServerImage } from "@twomorrow/test/mediaSteps";
 
 const NOTE = "The morning we missed the ferry on purpose.";
-
-function pressButton({ page }, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 test("acceptance 7: a capsule stays hidden until both have tapped", async ({
   server,
@@ -31,8 +32,8 @@ test("acceptance 7: a capsule stays hidden until both have tapped", async ({
   await alex.openTab("Connect");
   await sam.openTab("Connect");
 
-  await pressButton(alex, /^A photo from Sam/);
-  await pressButton(alex, "Open");
+  await pressButton(alex.page, /^A photo from Sam/);
+  await pressButton(alex.page, "Open", { exact: true });
 
   await expect(alex.page.getByText("Your tap is in")).toBeVisible();
   await expect(alex.page.getByText(NOTE)).toHaveCount(0);
@@ -42,12 +43,12 @@ test("acceptance 7: a capsule stays hidden until both have tapped", async ({
   await checkScreen(alex.page, "capsule-waiting");
   await checkScreen(sam.page, "capsules-card");
 
-  await pressButton(sam, "Open");
+  await pressButton(sam.page, "Open", { exact: true });
 
   await expect(alex.page.getByText("You opened it together")).toBeVisible();
   await checkScreen(alex.page, "capsule-opening");
   for (const phone of [alex, sam]) {
-    await pressButton(phone, "See it");
+    await pressButton(phone.page, "See it");
     await expect(phone.page.getByText(NOTE)).toBeVisible();
     await expectServerImage(phone.page.getByLabel("The capsule’s photo"));
   }
@@ -62,17 +63,17 @@ test("a recorded voice note is sealed, and plays on its day", async ({
   const alex = await openPhone(couple.alex, { permissions: ["microphone"] });
   const { page } = alex;
   await alex.openTab("Connect");
-  await pressButton(alex, "See all capsules");
-  await pressButton(alex, "Seal a capsule");
+  await pressButton(alex.page, "See all capsules");
+  await pressButton(alex.page, "Seal a capsule");
   await page.getByRole("tab", { name: "Voice" }).click();
-  await pressButton(alex, "Record a voice note");
+  await pressButton(alex.page, "Record a voice note");
   await expect(page.getByRole("timer")).toHaveText(/0:0[2-9]/);
   await checkScreen(page, "voice-recording");
-  await pressButton(alex, "Stop recording");
+  await pressButton(alex.page, "Stop recording");
   await page.getByRole("radio", { name: "Tomorrow" }).click();
   await checkScreen(page, "capsule-editor");
-  await pressButton(alex, "Seal capsule");
-  await pressButton(alex, "Seal it");
+  await pressButton(alex.page, "Seal capsule");
+  await pressButton(alex.page, "Seal it");
   await expect(
     page.getByRole("button", { name: "Sealed until 11 March" }),
   ).toBeVisible();
@@ -82,8 +83,8 @@ test("a recorded voice note is sealed, and plays on its day", async ({
   const [{ id }] = (await couple.sam.get("/capsules")).capsules;
   await couple.alex.post(`/capsules/${id}/taps`);
   await couple.sam.post(`/capsules/${id}/taps`);
-  await pressButton(alex, "Listen to it");
-  await pressButton(alex, "Play voice note");
+  await pressButton(alex.page, "Listen to it");
+  await pressButton(alex.page, "Play voice note");
 
   await expect(page.getByRole("slider")).not.toHaveAttribute(
     "aria-valuenow",

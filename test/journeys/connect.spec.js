@@ -1,18 +1,19 @@
 import { buildQuizAnswers, takeQuiz } from "@twomorrow/dev/demo/games";
 import { DAY_MS } from "@twomorrow/rules";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { answerToday } from "@twomorrow/test/server";
 
 const ALEX_LEVELS = { adventure: 5, openness: 4, planning: 5, romance: 2 };
 const SAM_LEVELS = { adventure: 5, openness: 5, planning: 2, directness: 2 };
 
-function pressButton({ page }, name) {
-  return page.getByRole("button", { name }).click();
-}
-
 async function openFromConnect(phone, rowName) {
   await phone.openTab("Connect");
-  await pressButton(phone, rowName);
+  await pressButton(phone.page, rowName);
 }
 
 test("a round is revealed on both phones once both have tapped", async ({
@@ -35,11 +36,11 @@ test("a round is revealed on both phones once both have tapped", async ({
   await expect(sam.page.getByLabel("Alex: I haven’t")).toBeVisible();
   await checkScreen(alex.page, "round-reveal");
 
-  await pressButton(alex, "Next round");
+  await pressButton(alex.page, "Next round");
   await expect(
     alex.page.getByText("Revealed once you’ve both tapped."),
   ).toBeVisible();
-  await pressButton(alex, "Past rounds");
+  await pressButton(alex.page, "Past rounds");
   await expect(
     alex.page.getByRole("group", { name: "You: I haven’t" }),
   ).toBeVisible();
@@ -58,13 +59,13 @@ test("the quiz resumes where it stopped and opens once both have finished", asyn
   await openFromConnect(alex, "Your quiz");
   await checkScreen(alex.page, "quiz-intro");
 
-  await pressButton(alex, "Continue the quiz");
+  await pressButton(alex.page, "Continue the quiz");
   await expect(
     alex.page.getByRole("heading", { name: "30 of 30" }),
   ).toBeVisible();
   await checkScreen(alex.page, "quiz-statement");
   await alex.page.getByRole("radio", { name: "Very much me" }).click();
-  await pressButton(alex, "Finish");
+  await pressButton(alex.page, "Finish");
   await expect(alex.page.getByText("once Sam has finished")).toBeVisible();
 
   await takeQuiz(couple.sam, SAM_LEVELS);
@@ -111,7 +112,7 @@ test("the quiz history shows the change per trait after a retake", async ({
   const alex = await openPhone(couple.alex);
 
   await openFromConnect(alex, "Your quiz");
-  await pressButton(alex, "Quiz history");
+  await pressButton(alex.page, "Quiz history");
 
   await expect(
     alex.page.getByRole("group", {
@@ -137,7 +138,7 @@ test("a seventh day is celebrated once and kept in the album", async ({
     alex.page.getByRole("heading", { name: "First spark" }),
   ).toBeVisible();
   await checkScreen(alex.page, "sticker-celebration");
-  await pressButton(alex, "Lovely");
+  await pressButton(alex.page, "Lovely");
   await alex.restart();
 
   await openFromConnect(alex, "Extras");

@@ -1,29 +1,30 @@
 import { HOUR_MS } from "@twomorrow/rules";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { answerToday, createCouple } from "@twomorrow/test/server";
-
-function pressButton({ page }, name) {
-  return page.getByRole("button", { name }).click();
-}
 
 test("acceptance 12: one partner's subscription unlocks a premium question for the other", async ({
   alex,
   sam,
 }) => {
-  await pressButton(sam, "Go deeper");
+  await pressButton(sam.page, "Go deeper");
   await expect(sam.page.getByText("You’re on the free plan")).toBeVisible();
   await checkScreen(sam.page, "subscription-free");
 
-  await pressButton(alex, "Settings");
-  await pressButton(alex, "Subscription");
-  await pressButton(alex, "Subscribe for both of you");
+  await pressButton(alex.page, "Settings");
+  await pressButton(alex.page, "Subscription");
+  await pressButton(alex.page, "Subscribe for both of you");
   await expect(
     sam.page.getByText("Alex’s subscription covers you both until"),
   ).toBeVisible();
   await checkScreen(sam.page, "subscription-covered");
 
-  await pressButton(sam, "Back");
-  await pressButton(sam, "Go deeper");
+  await pressButton(sam.page, "Back");
+  await pressButton(sam.page, "Go deeper");
   await expect(sam.page.getByText("A deeper question")).toBeVisible();
 });
 
@@ -31,16 +32,16 @@ test("a nudge arrives live, once a minute, and is never queued", async ({
   alex,
   sam,
 }) => {
-  await pressButton(alex, "thinking of you");
+  await pressButton(alex.page, "thinking of you");
   await expect(sam.page.getByText("Alex is thinking of you")).toBeVisible();
   await checkScreen(sam.page, "nudge");
 
-  await pressButton(alex, "thinking of you");
+  await pressButton(alex.page, "thinking of you");
   await expect(alex.page.getByText("another in a minute")).toBeVisible();
 
   await sam.goOffline();
-  await pressButton(sam, "Dismiss");
-  await pressButton(sam, "thinking of you");
+  await pressButton(sam.page, "Dismiss");
+  await pressButton(sam.page, "thinking of you");
   await expect(sam.page.getByText("This needs network")).toBeVisible();
   await sam.goOnline();
   await expect.poll(() => sam.api.get("/nudges")).toEqual({ nudge: null });
@@ -61,7 +62,7 @@ test("a nudge waits for the partner's next opening", async ({
   await expect(title).toBeVisible();
   await checkScreen(phone.page, "nudge-long-name");
 
-  await pressButton(phone, "Send one back");
+  await pressButton(phone.page, "Send one back");
   await expect(title).toBeHidden();
   expect((await alex.get("/nudges")).nudge).not.toBeNull();
 });
@@ -75,15 +76,15 @@ test("the reminder, widget and app lock are set up", async ({
   const { page } = phone;
   await page.getByText("Remind me").scrollIntoViewIfNeeded();
   await checkScreen(page, "reminder-primer");
-  await pressButton(phone, "Remind me");
+  await pressButton(phone.page, "Remind me");
   await expect
     .poll(() => couple.alex.get("/me"))
     .toMatchObject({ reminderTime: "20:00", pushToken: expect.any(String) });
 
-  await pressButton(phone, "Settings");
-  await pressButton(phone, "Home-screen widget");
+  await pressButton(phone.page, "Settings");
+  await pressButton(phone.page, "Home-screen widget");
   await checkScreen(page, "widget-guide");
-  await pressButton(phone, "Back");
+  await pressButton(phone.page, "Back");
 
   page.once("dialog", (dialog) => dialog.accept());
   await page.getByRole("switch", { name: "App lock" }).click();
@@ -93,7 +94,7 @@ test("the reminder, widget and app lock are set up", async ({
   await checkScreen(page, "app-lock");
 
   page.once("dialog", (dialog) => dialog.accept());
-  await pressButton(phone, "Unlock");
+  await pressButton(phone.page, "Unlock");
   await expect(
     page.getByText("Today’s question", { exact: true }),
   ).toBeVisible();

@@ -1,8 +1,13 @@
 import { readFile } from "node:fs/promises";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { strFromU8, unzipSync } from "fflate";
-import { pressButton, signInByMail } from "../support/onboarding.js";
-import { answerToday } from "../support/server.js";
+import { signInByMail } from "@twomorrow/test/onboarding";
+import { answerToday } from "@twomorrow/test/server";
 
 async function downloadDiary(page, buttonName) {
   const download = page.waitForEvent("download");

@@ -1,13 +1,17 @@
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import {
   createEmail,
   enterMailedCode,
   pickDate,
-  pressButton,
   requestCode,
   signInByMail,
   submitBirthDate,
-} from "../support/onboarding.js";
+} from "@twomorrow/test/onboarding";
 
 test("acceptance 1: a 17-year-old is stopped with an adults-only message", async ({
   server,

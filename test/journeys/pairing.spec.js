@@ -1,7 +1,12 @@
 import { HOUR_MS } from "@twomorrow/rules";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
-import { completeOnboarding, pressButton } from "../support/onboarding.js";
-import { createUser } from "../support/server.js";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
+import { completeOnboarding } from "@twomorrow/test/onboarding";
+import { createUser } from "@twomorrow/test/server";
 
 function getTodayTab(page) {
   return page.getByRole("tab", { name: "Today", selected: true });

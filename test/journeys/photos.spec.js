@@ -1,6 +1,12 @@
 import { uploadPicture } from "@twomorrow/dev/media/uploads";
 import { listDates } from "@twomorrow/rules";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  getButton,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { choosePicture, expectServerImage } from "@twomorrow/test/mediaSteps";
 
 async function postPhoto(user, date) {
@@ -10,15 +16,11 @@ async function postPhoto(user, date) {
   });
 }
 
-function getButton(page, name) {
-  return page.getByRole("button", { name });
-}
-
 test("acceptance 6: the partner's photo is blurred until you post", async ({
   alex,
   sam,
 }) => {
-  await getButton(sam.page, "Add yours").click();
+  await pressButton(sam.page, "Add yours");
   await checkScreen(sam.page, "photo-source");
   await choosePicture(sam.page, { seed: 4, width: 3000, height: 2000 });
 
@@ -46,15 +48,15 @@ test("filling in a missed day from the calendar reveals the partner's photo", as
   }
   const { page } = await openPhone(couple.alex);
 
-  await getButton(page, "Photo calendar").click();
+  await pressButton(page, "Photo calendar");
   await expect(page.getByText("1 photo to reveal")).toBeVisible();
   await checkScreen(page, "photo-calendar");
-  await getButton(page, "12 March 2027, a photo to reveal").click();
+  await pressButton(page, "12 March 2027, a photo to reveal");
   await checkScreen(page, "photo-day");
-  await getButton(page, "Post to see Sam’s").click();
+  await pressButton(page, "Post to see Sam’s");
   await choosePicture(page, { seed: 7 });
 
-  await getButton(page, "Sam’s photo").click();
+  await pressButton(page, "Sam’s photo");
   await expect(page.getByText("Sam · 12 March 2027")).toBeVisible();
   await checkScreen(page, "media-viewer");
   await page.mouse.move(40, 420);
@@ -64,7 +66,7 @@ test("filling in a missed day from the calendar reveals the partner's photo", as
   await expect(page.getByText("You · 12 March 2027")).toBeVisible();
 
   const download = page.waitForEvent("download");
-  await getButton(page, "Save to gallery").click();
+  await pressButton(page, "Save to gallery");
   expect((await download).suggestedFilename()).toBe("twomorrow.jpeg");
 });
 
@@ -74,7 +76,7 @@ test("a photo taken offline survives a restart, and a refusal can be retried", a
   const { page, context } = alex;
   await alex.waitUntilStored("secretText");
   await alex.goOffline();
-  await getButton(page, "Add yours").click();
+  await pressButton(page, "Add yours");
   await choosePicture(page, { seed: 1 });
   await expect(getButton(page, "1 upload waiting for network")).toBeVisible();
   await alex.restart();
@@ -88,9 +90,9 @@ test("a photo taken offline survives a restart, and a refusal can be retried", a
     { times: 1 },
   );
   await alex.goOnline();
-  await getButton(page, "1 thing couldn’t be sent").click();
+  await pressButton(page, "1 thing couldn’t be sent");
   await checkScreen(page, "pending-writes");
-  await getButton(page, "Retry").click();
+  await pressButton(page, "Retry");
 
   await expect(page.getByText("Everything is sent")).toBeVisible();
   expect((await alex.api.get("/today")).photos.mine.width).toBe(1200);

@@ -1,10 +1,14 @@
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import {
   createEmail,
   enterMailedCode,
-  pressButton,
   requestCode,
-} from "../support/onboarding.js";
+} from "@twomorrow/test/onboarding";
 
 test.beforeEach(({ alex }) => pressButton(alex.page, "Settings"));
 

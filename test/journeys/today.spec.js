@@ -1,20 +1,22 @@
 import { DAY_MS } from "@twomorrow/rules";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  getButton,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { answerToday, createCouple } from "@twomorrow/test/server";
 
 const ALEX_ANSWER =
   "Coffee on the back step, before either of us finds a phone.";
 const SAM_ANSWER = "You reading me the worst reviews of wherever we’re eating.";
 
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
-
 async function sendAnswer(page, text) {
   await page
     .getByRole("textbox", { name: "Your answer", exact: true })
     .fill(text);
-  await getButton(page, "Send answer").click();
+  await pressButton(page, "Send answer");
 }
 
 test("acceptance 3: after one answer the card is waiting", async ({
@@ -57,17 +59,17 @@ test("acceptance 5: a question flagged “not for us” stays away for 30 days",
   const { page, api } = alex;
   const { question } = await api.get("/today");
 
-  await getButton(page, "Flag this question").click();
+  await pressButton(page, "Flag this question");
   await checkScreen(page, "flag-sheet");
-  await page.getByRole("button", { name: "Not for us" }).click();
+  await pressButton(page, "Not for us");
   await expect(page.getByText(question.text)).toHaveCount(0);
 
   for (let dayCount = 0; dayCount < 30; dayCount += 1) {
     server.clock.advanceBy(DAY_MS);
     expect((await api.get("/today")).question.id).not.toBe(question.id);
   }
-  await getButton(page, "Settings").click();
-  await page.getByRole("button", { name: "My flags" }).click();
+  await pressButton(page, "Settings");
+  await pressButton(page, "My flags");
   await expect(page.getByText(question.text)).toBeVisible();
   await checkScreen(page, "flags");
 });
@@ -75,12 +77,12 @@ test("acceptance 5: a question flagged “not for us” stays away for 30 days",
 test("a reaction and a reply reach the partner live", async ({ alex, sam }) => {
   await answerToday(alex.api, sam.api);
 
-  await getButton(sam.page, "React").click();
+  await pressButton(sam.page, "React");
   await checkScreen(sam.page, "reaction-sheet");
   await sam.page.getByRole("radio", { name: "Love" }).click();
-  await getButton(alex.page, "Reply").click();
+  await pressButton(alex.page, "Reply");
   await alex.page.getByLabel("Your reply").fill("Same time tomorrow?");
-  await getButton(alex.page, "Send reply").click();
+  await pressButton(alex.page, "Send reply");
 
   await expect(alex.page.getByText("Love this")).toBeVisible();
   await expect(sam.page.getByText("Same time tomorrow?")).toBeVisible();
@@ -106,7 +108,7 @@ test("yesterday's question can be answered from Today until its deadline", async
 
   await expect(page.getByText("Sam on 2027-03-10")).toBeVisible();
   await checkScreen(page, "day");
-  await getButton(page, "Back").click();
+  await pressButton(page, "Back");
   await expect(page.getByText("1 day", { exact: true })).toBeVisible();
 });
 
@@ -118,7 +120,7 @@ test("search finds a past answer", async ({ server, couple, openPhone }) => {
   await answerToday(couple.sam);
   server.clock.advanceBy(DAY_MS);
   const { page } = await openPhone(couple.alex);
-  await getButton(page, "Past questions").click();
+  await pressButton(page, "Past questions");
   await expect(page.getByText("Answer to see Sam’s")).toBeVisible();
   await checkScreen(page, "past-questions");
 
@@ -132,11 +134,11 @@ test("the mood check-in appears only after the opt-in", async ({ alex }) => {
   await expect(page.getByLabel("Your answer")).toBeVisible();
   await expect(page.getByText("How are you today?")).toHaveCount(0);
 
-  await getButton(page, "Settings").click();
+  await pressButton(page, "Settings");
   await page.getByRole("switch", { name: "Mood check-in" }).click();
   await checkScreen(page, "mood-consent");
-  await getButton(page, "Turn on check-ins").click();
-  await getButton(page, "Back").click();
+  await pressButton(page, "Turn on check-ins");
+  await pressButton(page, "Back");
   await page.getByRole("radio", { name: "Low" }).click();
 
   await expect
@@ -149,9 +151,9 @@ test("a question of one's own waits for a coming day", async ({ alex }) => {
   const { page, api } = alex;
   const text = "What were you thinking on the ferry?";
 
-  await page.getByRole("button", { name: "Ask your own" }).click();
+  await pressButton(page, "Ask your own");
   await page.getByLabel("Your question").fill(text);
-  await getButton(page, "Save for a coming day").click();
+  await pressButton(page, "Save for a coming day");
 
   await expect(page.getByLabel("Your question")).toBeEmpty();
   await expect(getButton(page, text)).toBeVisible();

@@ -1,5 +1,9 @@
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
-import { pressButton } from "@twomorrow/test/onboarding";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { choosePlace } from "@twomorrow/test/places";
 import { createTrip, findStops, ROME } from "@twomorrow/test/trips";
 import sharp from "sharp";

@@ -1,6 +1,6 @@
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
-import AxeBuilder from "@axe-core/playwright";
+import { fileURLToPath } from "node:url";
 import { expect } from "@playwright/test";
 import sharp from "sharp";
 
@@ -11,13 +11,21 @@ const SCREENSHOT_VARIANTS = [
   { colorScheme: "light", viewport: SMALL_VIEWPORT },
 ];
 const RELAYOUT_DELAY_MS = 400;
+const AXE_PATH = fileURLToPath(import.meta.resolve("axe-core/axe.min.js"));
+// A phone hides a modal beneath another from screen readers; react-native-web only removes its role.
+const COVERED_MODAL_SELECTOR = "[aria-modal]:not([role])";
 
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    // Otherwise axe opens a second page for every run.
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"], iframes: false, preload: false })
-    .analyze();
+  const isAxeLoaded = await page.evaluate(() => "axe" in window);
+  if (!isAxeLoaded) await page.addScriptTag({ path: AXE_PATH });
+  const violations = await page.evaluate(async (exclude) => {
+    const options = {
+      resultTypes: ["violations"],
+      iframes: false,
+      preload: false,
+    };
+    return (await window.axe.run({ exclude }, options)).violations;
+  }, COVERED_MODAL_SELECTOR);
   return violations
     .filter(({ impact }) => ["serious", "critical"].includes(impact))
     .flatMap(({ id, nodes }) =>

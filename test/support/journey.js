@@ -4,6 +4,8 @@ import { launchPhone } from "./phone.js";
 import { createCouple, startTestServer, TEST_START_TIME } from "./server.js";
 
 export { expect };
+export { getButton, pressButton } from "./buttons.js";
+export { checkLoadStates } from "./checkLoadStates.js";
 export { checkScreen } from "./checkScreen.js";
 
 export const test = baseTest.extend({

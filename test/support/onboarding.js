@@ -1,11 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { pressButton } from "./buttons.js";
 
 export function createEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
-}
-
-export function pressButton(page, name) {
-  return page.getByRole("button", { name }).click();
 }
 
 export async function requestCode(page, email) {

@@ -1,13 +1,9 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import PairingScreen from "#app/pairing/PairingScreen";
 import { createErrorResponse } from "./support/apiStub";
 import { COUPLE, ME } from "./support/fixtures";
+import { pressText } from "./support/press";
 import { renderWithApp } from "./support/render";
 
 jest.mock("expo-linking", () => ({
@@ -34,10 +30,6 @@ function renderPairing({ invite = INVITE, formerCouples = [], routes } = {}) {
       ...routes,
     },
   });
-}
-
-async function pressText(text) {
-  await userEvent.press(await screen.findByText(text));
 }
 
 test("a first visit creates exactly one invite", async () => {

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import QuizScreen from "#app/connect/QuizScreen";
 import { screens } from "../src/app/connect/screens";
 import { NO_RESPONSE } from "./support/apiStub";
+import { pressControl } from "./support/press";
 import { renderWithApp } from "./support/render";
 
 const QUIZ = {
@@ -14,10 +15,6 @@ const QUIZ = {
     { id: "second", text: "I like a surprise." },
   ],
 };
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function answerFirstStatement() {
   const app = await renderWithApp(QuizScreen, {

@@ -7,13 +7,10 @@ import { useMediaPicker } from "#hooks/useMediaPicker";
 import { setAppState } from "../support/appState";
 import { fakeRecorder } from "../support/expoAudio";
 import { buildAssets } from "../support/mediaServices";
+import { pressText } from "../support/press";
 import { renderWithApp } from "../support/render";
 
 const onResult = jest.fn();
-
-async function pressText(text) {
-  await userEvent.press(await screen.findByText(text));
-}
 
 async function waitForResult() {
   await waitFor(() => expect(onResult).toHaveBeenCalledTimes(1));

@@ -11,13 +11,10 @@ import { createErrorResponse } from "../support/apiStub";
 import { setAppState } from "../support/appState";
 import { NOW, PARTNER } from "../support/fixtures";
 import { buildAssets } from "../support/mediaServices";
+import { pressButton } from "../support/press";
 import { renderWithApp } from "../support/render";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 function waitForRequestCount(api, route, expectedCount) {
   return waitFor(() =>
