@@ -8,11 +8,11 @@ import { loadViewerByToken } from "#utils/viewer";
 const server = setUpSuiteServer();
 
 test("Today is one prepared statement, even with yesterday's question on it", async () => {
-  const { alex } = await createCouple(server, {
+  const { alex, sam } = await createCouple(server, {
     alex: { tz: "America/New_York" },
   });
   server.clock.setTime("2027-03-11T06:40:00Z");
-  await alex.get("/today");
+  await sam.get("/today");
   const db = { query: vi.fn(server.db.query) };
 
   const today = await getToday(
