@@ -1,4 +1,5 @@
-import sql, { empty } from "sql-template-tag";
+import { createDateField, createIdField } from "@twomorrow/rules";
+import sql from "sql-template-tag";
 import {
   applyCapsuleLock,
   getCapsuleState,
@@ -7,13 +8,15 @@ import {
 } from "#api/capsules/capsuleLock";
 import { buildMediaQuery, presentMedia } from "#api/media/media";
 import { createNotFoundError } from "#utils/errors";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
+import { queryPage } from "#utils/paging";
 
-/** `clauses` is SQL that continues the WHERE clause. */
-export function queryCapsules(db, viewer, clauses) {
-  return db.query(sql`
+const SORT_KEY = { openOn: createDateField(), id: createIdField() };
+
+/** Selects the couple's capsules. Callers append further conditions with AND. */
+export function buildCapsuleQuery(viewer) {
+  return sql`
     SELECT *, ${buildMediaQuery(sql`capsules.media_key`)} AS media FROM capsules
-    WHERE couple_id = ${viewer.couple.id} ${clauses}`);
+    WHERE couple_id = ${viewer.couple.id}`;
 }
 
 function presentCapsule(viewer, row) {
@@ -33,33 +36,26 @@ function presentCapsule(viewer, row) {
 }
 
 export async function getCapsule(db, viewer, id) {
-  const [row] = await queryCapsules(db, viewer, sql`AND id = ${id}`);
+  const row = await db.queryRow(
+    sql`${buildCapsuleQuery(viewer)} AND id = ${id}`,
+  );
   if (!row) throw createNotFoundError();
   return presentCapsule(viewer, row);
 }
 
-function buildPageClauses(viewer, { seen, cursor }) {
+function buildSeenCondition(viewer, seen) {
   const isSeen = sql`
     CASE author_id WHEN ${viewer.user.id} THEN 'author' ELSE 'recipient' END = ANY(seen_by)`;
-  const sortKey = cursor && sql`(${cursor.openOn}, ${cursor.id})`;
-  if (seen) {
-    return sql`
-      AND ${isSeen} ${cursor ? sql`AND (open_on, id) < ${sortKey}` : empty}
-      ORDER BY open_on DESC, id DESC`;
-  }
   // The cardinality test selects the partial index, which skips years of opened capsules.
-  return sql`
-    AND cardinality(seen_by) < 2 AND NOT ${isSeen}
-    ${cursor ? sql`AND (open_on, id) > ${sortKey}` : empty}
-    ORDER BY open_on, id`;
+  return seen ? isSeen : sql`cardinality(seen_by) < 2 AND NOT ${isSeen}`;
 }
 
 /** Lists the capsules that the viewer has not seen opened, soonest first; with `seen`, the rest, latest first. */
-export async function listCapsules(db, viewer, page) {
-  const clauses = sql`${buildPageClauses(viewer, page)} LIMIT ${PAGE_SIZE + 1}`;
-  const { rows, nextCursor } = buildPage(
-    await queryCapsules(db, viewer, clauses),
-    ({ openOn, id }) => ({ openOn, id }),
+export async function listCapsules(db, viewer, { seen, cursor }) {
+  const { rows, nextCursor } = await queryPage(
+    db,
+    sql`${buildCapsuleQuery(viewer)} AND ${buildSeenCondition(viewer, seen)}`,
+    { sortKey: SORT_KEY, cursor, isAscending: !seen },
   );
   return {
     capsules: rows.map((row) => presentCapsule(viewer, row)),

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { applyCapsuleLock, isOpened } from "#api/capsules/capsuleLock";
-import { queryCapsules } from "#api/capsules/capsules";
+import { buildCapsuleQuery } from "#api/capsules/capsules";
 
 function exportCapsule(viewer, row) {
   const { media, ...capsule } = applyCapsuleLock(viewer, row);
@@ -8,7 +8,9 @@ function exportCapsule(viewer, row) {
 }
 
 export async function exportCapsules(db, viewer, { ownOnly }) {
-  const rows = await queryCapsules(db, viewer, sql`ORDER BY open_on, id`);
+  const rows = await db.query(
+    sql`${buildCapsuleQuery(viewer)} ORDER BY open_on, id`,
+  );
   const capsules = rows
     .filter((row) => !ownOnly || row.authorId === viewer.user.id)
     .map((row) => exportCapsule(viewer, row));

@@ -1,7 +1,6 @@
 import {
   capsuleSchema,
   createChoiceField,
-  createDateField,
   createIdField,
 } from "@twomorrow/rules";
 import { Hono } from "hono";
@@ -19,7 +18,6 @@ import {
   createWriteHandler,
 } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
 import { readIdParam, readQuery } from "#utils/request";
 
 const newCapsuleSchema = capsuleSchema.shape({
@@ -38,15 +36,10 @@ const listQuerySchema = yup.object({
   seen: createChoiceField(["true", "false"]),
 });
 
-const CURSOR_FIELDS = {
-  openOn: createDateField().required(),
-  id: createIdField().required(),
-};
-
 export const capsuleRoutes = new Hono()
   .get("/capsules", requireCouple, async (c) => {
     const seen = readQuery(c, listQuerySchema).seen === "true";
-    const cursor = readCursor(c, CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     return c.json(await listCapsules(c.var.db, c.var.viewer, { seen, cursor }));
   })
   .post(

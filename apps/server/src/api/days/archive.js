@@ -1,11 +1,11 @@
-import { addDays } from "@twomorrow/rules";
+import { createDateField } from "@twomorrow/rules";
 import { DateTime } from "luxon";
 import sql from "sql-template-tag";
 import { listDays } from "#api/days/days";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
-import { createTextMatcher } from "#utils/textSearch";
+import { buildPage, decodeCursor, PAGE_SIZE } from "#utils/paging";
+import { searchPages } from "#utils/textSearch";
 
-const SEARCH_BATCH_SIZE = 200;
+const SORT_KEY = { date: createDateField() };
 
 function listSearchableTexts(day) {
   return [
@@ -17,42 +17,47 @@ function listSearchableTexts(day) {
   ];
 }
 
-// Sealed text cannot be indexed, so batches are unsealed until the page is full.
-async function searchDays(db, viewer, { beforeDate, searchText }) {
-  const matchesSearch = createTextMatcher(searchText);
-  const matchingDays = [];
-  let batch;
-  do {
-    const batchEndDate = batch?.at(-1).date ?? beforeDate;
-    const condition = sql`days.date < ${batchEndDate} AND days.state = 'unlocked'`;
-    batch = await listDays(db, viewer, condition, SEARCH_BATCH_SIZE);
-    matchingDays.push(
-      ...batch.filter((day) => matchesSearch(listSearchableTexts(day))),
-    );
-  } while (
-    batch.length === SEARCH_BATCH_SIZE &&
-    matchingDays.length <= PAGE_SIZE
+async function listDayPage(
+  db,
+  viewer,
+  condition,
+  { cursor, pageSize = PAGE_SIZE },
+) {
+  const beforeDate = decodeCursor(cursor, SORT_KEY)?.date ?? "infinity";
+  const days = await listDays(
+    db,
+    viewer,
+    sql`days.date < ${beforeDate} AND ${condition}`,
+    pageSize + 1,
   );
-  return matchingDays;
+  return buildPage(days, SORT_KEY, pageSize);
 }
 
-function listPastDays(db, viewer, { beforeDate, filter }) {
+async function searchDays(db, viewer, { q, cursor }) {
+  const matchingDays = await searchPages({
+    searchText: q,
+    cursor,
+    loadPage: (page) =>
+      listDayPage(db, viewer, sql`days.state = 'unlocked'`, page),
+    listTexts: listSearchableTexts,
+  });
+  return buildPage(matchingDays, SORT_KEY);
+}
+
+function listPastDays(db, viewer, { filter, cursor }) {
   const isPast = sql`days.date < ${viewer.couple.currentDay}`;
-  const filterCondition =
+  const condition =
     filter === "unanswered"
       ? sql`${isPast} AND days.state <> 'unlocked' AND own_answer.text IS NULL`
       : sql`(${isPast} OR days.state = 'unlocked')`;
-  const condition = sql`days.date < ${beforeDate} AND ${filterCondition}`;
-  return listDays(db, viewer, condition, PAGE_SIZE + 1);
+  return listDayPage(db, viewer, condition, { cursor });
 }
 
 /** One page of past days, newest first. Today is included once it is unlocked. */
-export async function getArchivePage(db, viewer, { cursor, q, filter }) {
-  const beforeDate = cursor?.date ?? addDays(viewer.couple.currentDay, 1);
-  const days = q
-    ? await searchDays(db, viewer, { beforeDate, searchText: q })
-    : await listPastDays(db, viewer, { beforeDate, filter });
-  const { rows, nextCursor } = buildPage(days, ({ date }) => ({ date }));
+export async function getArchivePage(db, viewer, query) {
+  const { rows, nextCursor } = query.q
+    ? await searchDays(db, viewer, query)
+    : await listPastDays(db, viewer, query);
   return { days: rows, nextCursor };
 }
 

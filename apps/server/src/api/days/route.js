@@ -1,7 +1,6 @@
 import {
   answerSchema,
   archiveQuerySchema,
-  createDateField,
   reactionSchema,
   replySchema,
 } from "@twomorrow/rules";
@@ -14,13 +13,12 @@ import { ensureRollover } from "#api/days/rollover";
 import { swapForPremiumQuestion } from "#api/days/swaps";
 import { createRecordWriteHandler } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
 import { readIdParam, readQuery } from "#utils/request";
 
 export const dayRoutes = new Hono()
   .get("/days", requireCouple, async (c) => {
     const query = readQuery(c, archiveQuerySchema);
-    const cursor = readCursor(c, { date: createDateField().required() });
+    const cursor = c.req.query("cursor");
     const viewer = await ensureRollover(c.var.db, c.var.viewer);
     return c.json(await getArchivePage(c.var.db, viewer, { ...query, cursor }));
   })

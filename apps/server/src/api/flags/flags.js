@@ -1,11 +1,17 @@
-import { FREE_WRITING_QUESTION_ID } from "@twomorrow/rules";
-import sql, { empty } from "sql-template-tag";
+import {
+  createDateField,
+  createIdField,
+  FREE_WRITING_QUESTION_ID,
+} from "@twomorrow/rules";
+import sql from "sql-template-tag";
 import { swapUnsuitableQuestions } from "#api/days/swaps";
 import { QUESTIONS_BY_ID } from "#api/questions/questionBank";
 import { getCoupleDay } from "#utils/coupleDay";
 import { createInputError, createNotFoundError } from "#utils/errors";
 import { publishToUsers } from "#utils/events";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
+import { queryPage } from "#utils/paging";
+
+const SORT_KEY = { flaggedOn: createDateField(), id: createIdField() };
 
 /** A partner's own question has no `text` here: once swapped, it is locked again. */
 export function presentFlag(viewer, row) {
@@ -20,22 +26,17 @@ export function presentFlag(viewer, row) {
   };
 }
 
-/** The viewer's flags after `cursor`, newest first. A null `limit` means all. */
-export function queryOwnFlags(db, viewer, { cursor, limit = null } = {}) {
-  const cursorCondition = cursor
-    ? sql`AND (flagged_on, id) < (${cursor.flaggedOn}, ${cursor.id})`
-    : empty;
-  return db.query(sql`
+export function buildOwnFlagsQuery({ couple, user }) {
+  return sql`
     SELECT id, question_id, reason, flagged_on FROM question_flags
-    WHERE couple_id = ${viewer.couple.id} AND user_id = ${viewer.user.id} ${cursorCondition}
-    ORDER BY flagged_on DESC, id DESC LIMIT ${limit}`);
+    WHERE couple_id = ${couple.id} AND user_id = ${user.id}`;
 }
 
-export async function getFlagsPage(db, viewer, cursor) {
-  const { rows, nextCursor } = buildPage(
-    await queryOwnFlags(db, viewer, { cursor, limit: PAGE_SIZE + 1 }),
-    ({ flaggedOn, id }) => ({ flaggedOn, id }),
-  );
+export async function listFlags(db, viewer, cursor) {
+  const { rows, nextCursor } = await queryPage(db, buildOwnFlagsQuery(viewer), {
+    sortKey: SORT_KEY,
+    cursor,
+  });
   return { flags: rows.map((row) => presentFlag(viewer, row)), nextCursor };
 }
 

@@ -1,9 +1,14 @@
-import { getShortfallError } from "@twomorrow/rules";
-import sql, { empty } from "sql-template-tag";
+import {
+  createDateField,
+  createIdField,
+  createInstantField,
+  getShortfallError,
+} from "@twomorrow/rules";
+import sql from "sql-template-tag";
 import { refreshGoal } from "#api/goals/goals";
 import { createConflictError } from "#utils/errors";
 import { assertCoupleMember } from "#utils/members";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
+import { queryPage } from "#utils/paging";
 import {
   deleteRecord,
   getRecord,
@@ -11,6 +16,12 @@ import {
   updateRecord,
 } from "#utils/records";
 import { getLocalDate } from "#utils/timeZones";
+
+const SORT_KEY = {
+  date: createDateField(),
+  createdAt: createInstantField(),
+  id: createIdField(),
+};
 
 export function presentDeposit({ sealer }, row) {
   const { id, goalId, userId, cents, date } = row;
@@ -26,15 +37,10 @@ export function presentDeposit({ sealer }, row) {
 
 export async function listDeposits(db, viewer, goalId, cursor) {
   await getRecord(db, viewer, "goals", goalId);
-  const afterCursor = cursor
-    ? sql`AND (date, created_at, id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`
-    : empty;
-  const { rows, nextCursor } = buildPage(
-    await db.query(sql`
-      SELECT * FROM deposits WHERE goal_id = ${goalId} ${afterCursor}
-      ORDER BY date DESC, created_at DESC, id DESC
-      LIMIT ${PAGE_SIZE + 1}`),
-    ({ date, createdAt, id }) => ({ date, createdAt, id }),
+  const { rows, nextCursor } = await queryPage(
+    db,
+    sql`SELECT * FROM deposits WHERE goal_id = ${goalId}`,
+    { sortKey: SORT_KEY, cursor },
   );
   return {
     deposits: rows.map((row) => presentDeposit(viewer, row)),

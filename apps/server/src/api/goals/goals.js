@@ -1,7 +1,12 @@
-import sql, { empty } from "sql-template-tag";
+import {
+  createBooleanField,
+  createIdField,
+  createInstantField,
+} from "@twomorrow/rules";
+import sql from "sql-template-tag";
 import { createConflictError, createNotFoundError } from "#utils/errors";
 import { publishToCouple, publishToUsers } from "#utils/events";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
+import { queryPage } from "#utils/paging";
 import {
   deleteRecord,
   getRecord,
@@ -9,9 +14,15 @@ import {
   updateRecord,
 } from "#utils/records";
 
+const SORT_KEY = {
+  isOpen: createBooleanField(),
+  createdAt: createInstantField(),
+  id: createIdField(),
+};
+
 export function buildGoalsQuery(viewer) {
   return sql`
-    SELECT *, (
+    SELECT *, NOT reached AS is_open, (
       SELECT json_agg(json_build_object(
         'userId', user_id, 'savedCents', saved_cents, 'celebrated', celebrated))
       FROM goal_members WHERE goal_id = goals.id
@@ -38,16 +49,10 @@ export function presentGoal(viewer, row) {
 
 /** Open goals come before reached ones, each newest first. */
 export async function listGoals(db, viewer, cursor) {
-  const afterCursor = cursor
-    ? sql`AND (NOT reached, created_at, id) < (${!cursor.reached}, ${cursor.createdAt}, ${cursor.id})`
-    : empty;
-  const { rows, nextCursor } = buildPage(
-    await db.query(sql`
-      ${buildGoalsQuery(viewer)} ${afterCursor}
-      ORDER BY NOT reached DESC, created_at DESC, id DESC
-      LIMIT ${PAGE_SIZE + 1}`),
-    ({ reached, createdAt, id }) => ({ reached, createdAt, id }),
-  );
+  const { rows, nextCursor } = await queryPage(db, buildGoalsQuery(viewer), {
+    sortKey: SORT_KEY,
+    cursor,
+  });
   return { goals: rows.map((row) => presentGoal(viewer, row)), nextCursor };
 }
 

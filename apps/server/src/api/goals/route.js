@@ -1,8 +1,4 @@
 import {
-  createBooleanField,
-  createDateField,
-  createIdField,
-  createInstantField,
   depositChangesSchema,
   depositSchema,
   goalChangesSchema,
@@ -28,25 +24,11 @@ import {
   createWriteHandler,
 } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
 import { readIdParam } from "#utils/request";
-
-const TIE_BREAK_FIELDS = {
-  createdAt: createInstantField().required(),
-  id: createIdField().required(),
-};
-const GOAL_CURSOR_FIELDS = {
-  reached: createBooleanField().required(),
-  ...TIE_BREAK_FIELDS,
-};
-const DEPOSIT_CURSOR_FIELDS = {
-  date: createDateField().required(),
-  ...TIE_BREAK_FIELDS,
-};
 
 export const goalRoutes = new Hono()
   .get("/goals", requireCouple, async (c) => {
-    const cursor = readCursor(c, GOAL_CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     return c.json(await listGoals(c.var.db, c.var.viewer, cursor));
   })
   .post("/goals", requireCouple, createWriteHandler(createGoal, goalSchema))
@@ -65,7 +47,7 @@ export const goalRoutes = new Hono()
     createRecordWriteHandler(markGoalCelebrated),
   )
   .get("/goals/:id/deposits", requireCouple, async (c) => {
-    const cursor = readCursor(c, DEPOSIT_CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     return c.json(
       await listDeposits(c.var.db, c.var.viewer, readIdParam(c), cursor),
     );

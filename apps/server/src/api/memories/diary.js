@@ -1,16 +1,23 @@
+import {
+  createDateField,
+  createIdField,
+  createInstantField,
+} from "@twomorrow/rules";
 import sql, { join } from "sql-template-tag";
 import {
   buildMemoryColumns,
   presentMemoryPreviews,
 } from "#api/memories/presentMemories";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
-import { createTextMatcher } from "#utils/textSearch";
+import { queryPage } from "#utils/paging";
+import { searchPages } from "#utils/textSearch";
 
-const SEARCH_BATCH = {
-  columns: sql`id, date, created_at, title, text, place,
-    ARRAY(SELECT name::text FROM expenses WHERE memory_id = memories.id) AS expense_names`,
-  limit: 200,
+const SORT_KEY = {
+  date: createDateField(),
+  createdAt: createInstantField(),
+  id: createIdField(),
 };
+const SEARCH_COLUMNS = sql`id, date, created_at, title, text, place,
+  ARRAY(SELECT name::text FROM expenses WHERE memory_id = memories.id) AS expense_names`;
 
 /** Each condition has a partial index in the diary's order. */
 export const DIARY_VIEWS = {
@@ -19,25 +26,23 @@ export const DIARY_VIEWS = {
   deleted: sql`deleted_at IS NOT NULL`,
 };
 
-function getSortKey({ date, createdAt, id }) {
-  return { date, createdAt, id };
-}
-
-function queryMemories(db, viewer, filters, { columns, limit }) {
-  const { view, tripId, ids, cursor } = filters;
+function queryMemoryPage(
+  db,
+  viewer,
+  columns,
+  { view, tripId, ids, cursor, pageSize },
+) {
   const conditions = [
     sql`couple_id = ${viewer.couple.id}`,
     DIARY_VIEWS[view],
     tripId && sql`trip_id = ${tripId}`,
     ids && sql`id = ANY(${ids})`,
-    cursor &&
-      sql`(date, created_at, id) < (${cursor.date}, ${cursor.createdAt}, ${cursor.id})`,
   ];
-  return db.query(sql`
-    SELECT ${columns} FROM memories
-    WHERE ${join(conditions.filter(Boolean), " AND ")}
-    ORDER BY date DESC, created_at DESC, id DESC
-    LIMIT ${limit}`);
+  return queryPage(
+    db,
+    sql`SELECT ${columns} FROM memories WHERE ${join(conditions.filter(Boolean), " AND ")}`,
+    { sortKey: SORT_KEY, cursor, pageSize },
+  );
 }
 
 function listSearchableTexts({ unseal }, row) {
@@ -49,33 +54,26 @@ function listSearchableTexts({ unseal }, row) {
   ];
 }
 
-// Sealed text cannot be indexed, so rows are unsealed in batches until a page is full.
 async function findMatchingIds(db, viewer, filters) {
-  const matchesQuery = createTextMatcher(filters.q);
-  const isMatch = (row) =>
-    matchesQuery(listSearchableTexts(viewer.sealer, row));
-  const ids = [];
-  let { cursor } = filters;
-  while (ids.length <= PAGE_SIZE) {
-    const rows = await queryMemories(
-      db,
-      viewer,
-      { ...filters, cursor },
-      SEARCH_BATCH,
-    );
-    ids.push(...rows.filter(isMatch).map(({ id }) => id));
-    if (rows.length < SEARCH_BATCH.limit) break;
-    cursor = rows.at(-1);
-  }
-  return ids;
+  const rows = await searchPages({
+    searchText: filters.q,
+    cursor: filters.cursor,
+    loadPage: (page) =>
+      queryMemoryPage(db, viewer, SEARCH_COLUMNS, { ...filters, ...page }),
+    listTexts: (row) => listSearchableTexts(viewer.sealer, row),
+  });
+  return rows.map(({ id }) => id);
 }
 
 /** One page, newest first. `filters` is `{ view, tripId?, q?, cursor? }`. */
 export async function listMemories(db, viewer, filters) {
   const ids = filters.q && (await findMatchingIds(db, viewer, filters));
-  const page = { columns: buildMemoryColumns(viewer), limit: PAGE_SIZE + 1 };
-  const candidates = await queryMemories(db, viewer, { ...filters, ids }, page);
-  const { rows, nextCursor } = buildPage(candidates, getSortKey);
+  const { rows, nextCursor } = await queryMemoryPage(
+    db,
+    viewer,
+    buildMemoryColumns(viewer),
+    { ...filters, ids },
+  );
   return {
     memories: await presentMemoryPreviews(db, viewer, rows),
     nextCursor,

@@ -1,8 +1,6 @@
 import {
   createChoiceField,
-  createDateField,
   createIdField,
-  createInstantField,
   createTextField,
   memoryChangesSchema,
   memorySchema,
@@ -27,7 +25,6 @@ import {
   respondToWrite,
 } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
 import { readIdParam, readQuery } from "#utils/request";
 
 const listQuerySchema = yup.object({
@@ -35,12 +32,6 @@ const listQuerySchema = yup.object({
   tripId: createIdField(),
   q: createTextField(200),
 });
-
-const CURSOR_FIELDS = {
-  date: createDateField().required(),
-  createdAt: createInstantField().required(),
-  id: createIdField().required(),
-};
 
 const attachmentSchema = yup.object({
   id: createIdField(),
@@ -57,7 +48,7 @@ function createChildWriteHandler(applyWrite, childParam) {
 
 export const memoryRoutes = new Hono()
   .get("/memories", requireCouple, async (c) => {
-    const cursor = readCursor(c, CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     const filters = { ...readQuery(c, listQuerySchema), cursor };
     return c.json(await listMemories(c.var.db, c.var.viewer, filters));
   })

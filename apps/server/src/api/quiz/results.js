@@ -1,11 +1,13 @@
+import { createDateField } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import { describeCouple } from "#api/quiz/description";
 import { TRAITS } from "#api/quiz/questionnaire";
 import { buildQuizQuery, unsealQuiz } from "#api/quiz/quizRecords";
 import { computeCloseness, computeTraitScore } from "#api/quiz/scoring";
-import { buildPage } from "#utils/paging";
+import { buildPage, decodeCursor } from "#utils/paging";
 
 const RESULT_PAGE_SIZE = 4;
+const SORT_KEY = { takenOn: createDateField() };
 
 function computeScores(trait, { myAnswers, partnerAnswers }) {
   return {
@@ -62,14 +64,11 @@ export async function presentResults(db, { user, partner }, quizzes) {
 }
 
 export async function listQuizResults(db, viewer, cursor) {
+  const beforeDate = decodeCursor(cursor, SORT_KEY)?.takenOn ?? "infinity";
   const rows = await db.query(sql`
-    ${buildQuizQuery(viewer)} AND taken_on < ${cursor?.takenOn ?? "infinity"}
+    ${buildQuizQuery(viewer)} AND taken_on < ${beforeDate}
     ORDER BY taken_on DESC LIMIT ${RESULT_PAGE_SIZE + 1}`);
-  const { nextCursor } = buildPage(
-    rows,
-    ({ takenOn }) => ({ takenOn }),
-    RESULT_PAGE_SIZE,
-  );
+  const { nextCursor } = buildPage(rows, SORT_KEY, RESULT_PAGE_SIZE);
   // The extra row is the baseline for the changes in the page's last result.
   const quizzes = rows.map((row) => unsealQuiz(viewer, row));
   const results = await presentResults(db, viewer, quizzes);

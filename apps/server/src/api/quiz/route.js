@@ -1,13 +1,9 @@
-import { createDateField } from "@twomorrow/rules";
 import { Hono } from "hono";
 import { quizAnswersSchema } from "#api/quiz/questionnaire";
 import { getQuizStatus, saveQuizAnswers, submitQuiz } from "#api/quiz/quiz";
 import { listQuizResults } from "#api/quiz/results";
 import { createWriteHandler } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
-
-const CURSOR_FIELDS = { takenOn: createDateField().required() };
 
 export const quizRoutes = new Hono()
   .get("/quiz", requireCouple, async (c) => {
@@ -20,6 +16,6 @@ export const quizRoutes = new Hono()
   )
   .post("/quiz/submission", requireCouple, createWriteHandler(submitQuiz))
   .get("/quiz/results", requireCouple, async (c) => {
-    const cursor = readCursor(c, CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     return c.json(await listQuizResults(c.var.db, c.var.viewer, cursor));
   });

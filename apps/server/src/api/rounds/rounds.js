@@ -1,7 +1,11 @@
+import { createIntegerField } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import { PROMPTS_BY_ID } from "#api/rounds/prompts";
 import { createNotFoundError } from "#utils/errors";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
+import { queryPage } from "#utils/paging";
+
+const MAX_ROUND_NUMBER = 2 ** 31 - 1;
+const SORT_KEY = { number: createIntegerField(1, MAX_ROUND_NUMBER) };
 
 /** Selects the couple's rounds for `presentRound`. Callers append further conditions with AND. */
 export function buildRoundQuery({ couple, user }) {
@@ -38,12 +42,10 @@ export async function getRound(db, viewer, id) {
 }
 
 export async function listFinishedRounds(db, viewer, cursor) {
-  const { rows, nextCursor } = buildPage(
-    await db.query(sql`
-      ${buildRoundQuery(viewer)} AND state = 'finished'
-        AND ${cursor ? sql`number < ${cursor.number}` : sql`true`}
-      ORDER BY number DESC LIMIT ${PAGE_SIZE + 1}`),
-    ({ number }) => ({ number }),
+  const { rows, nextCursor } = await queryPage(
+    db,
+    sql`${buildRoundQuery(viewer)} AND state = 'finished'`,
+    { sortKey: SORT_KEY, cursor },
   );
   return { rounds: rows.map((row) => presentRound(viewer, row)), nextCursor };
 }

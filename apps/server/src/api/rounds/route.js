@@ -1,4 +1,4 @@
-import { createIntegerField, roundResponseSchema } from "@twomorrow/rules";
+import { roundResponseSchema } from "@twomorrow/rules";
 import { Hono } from "hono";
 import { getCurrentRound } from "#api/rounds/currentRound";
 import {
@@ -9,16 +9,10 @@ import {
 import { listFinishedRounds } from "#api/rounds/rounds";
 import { createRecordWriteHandler } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
-
-const MAX_ROUND_NUMBER = 2 ** 31 - 1;
-const CURSOR_FIELDS = {
-  number: createIntegerField(1, MAX_ROUND_NUMBER).required(),
-};
 
 export const roundRoutes = new Hono()
   .get("/rounds", requireCouple, async (c) => {
-    const cursor = readCursor(c, CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     return c.json(await listFinishedRounds(c.var.db, c.var.viewer, cursor));
   })
   .get("/rounds/current", requireCouple, async (c) => {

@@ -1,10 +1,4 @@
-import {
-  createBooleanField,
-  createIdField,
-  createInstantField,
-  todoChangesSchema,
-  todoSchema,
-} from "@twomorrow/rules";
+import { todoChangesSchema, todoSchema } from "@twomorrow/rules";
 import { Hono } from "hono";
 import { listTodos } from "#api/todos/todoList";
 import {
@@ -18,17 +12,10 @@ import {
   createWriteHandler,
 } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
-
-const CURSOR_FIELDS = {
-  done: createBooleanField().required(),
-  sortedAt: createInstantField().required(),
-  id: createIdField().required(),
-};
 
 export const todoRoutes = new Hono()
   .get("/todos", requireCouple, async (c) => {
-    const cursor = readCursor(c, CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     return c.json(await listTodos(c.var.db, c.var.viewer, cursor));
   })
   .post("/todos", requireCouple, createWriteHandler(createTodo, todoSchema))

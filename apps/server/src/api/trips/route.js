@@ -1,9 +1,4 @@
-import {
-  createDateField,
-  createIdField,
-  tripChangesSchema,
-  tripSchema,
-} from "@twomorrow/rules";
+import { tripChangesSchema, tripSchema } from "@twomorrow/rules";
 import { Hono } from "hono";
 import {
   createTrip,
@@ -17,17 +12,11 @@ import {
   createWriteHandler,
 } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
 import { readIdParam } from "#utils/request";
-
-const CURSOR_FIELDS = {
-  startDate: createDateField().required(),
-  id: createIdField().required(),
-};
 
 export const tripRoutes = new Hono()
   .get("/trips", requireCouple, async (c) => {
-    const cursor = readCursor(c, CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     return c.json(await listTrips(c.var.db, c.var.viewer, cursor));
   })
   .post("/trips", requireCouple, createWriteHandler(createTrip, tripSchema))

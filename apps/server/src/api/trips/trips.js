@@ -1,13 +1,16 @@
-import sql, { empty } from "sql-template-tag";
+import { createDateField, createIdField } from "@twomorrow/rules";
+import sql from "sql-template-tag";
 import { awardStickers } from "#api/stickers/stickers";
 import { publishToCouple } from "#utils/events";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
+import { queryPage } from "#utils/paging";
 import {
   deleteRecord,
   getRecord,
   insertRecord,
   updateRecord,
 } from "#utils/records";
+
+const SORT_KEY = { startDate: createDateField(), id: createIdField() };
 
 export function presentTrip({ sealer }, row) {
   const stops = sealer.unseal(row.stops) ?? [];
@@ -35,16 +38,10 @@ function buildColumns({ sealer }, input) {
 }
 
 export async function listTrips(db, viewer, cursor) {
-  const afterCursor = cursor
-    ? sql`AND (start_date, id) < (${cursor.startDate}, ${cursor.id})`
-    : empty;
-  const { rows, nextCursor } = buildPage(
-    await db.query(sql`
-      SELECT id, title, start_date, end_date, stops FROM trips
-      WHERE couple_id = ${viewer.couple.id} ${afterCursor}
-      ORDER BY start_date DESC, id DESC
-      LIMIT ${PAGE_SIZE + 1}`),
-    ({ startDate, id }) => ({ startDate, id }),
+  const { rows, nextCursor } = await queryPage(
+    db,
+    sql`SELECT id, title, start_date, end_date, stops FROM trips WHERE couple_id = ${viewer.couple.id}`,
+    { sortKey: SORT_KEY, cursor },
   );
   return { trips: rows.map((row) => presentTrip(viewer, row)), nextCursor };
 }

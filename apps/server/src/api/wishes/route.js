@@ -1,10 +1,4 @@
-import {
-  createBooleanField,
-  createIdField,
-  createInstantField,
-  wishChangesSchema,
-  wishSchema,
-} from "@twomorrow/rules";
+import { createIdField, wishChangesSchema, wishSchema } from "@twomorrow/rules";
 import { Hono } from "hono";
 import * as yup from "yup";
 import {
@@ -18,21 +12,14 @@ import {
   createWriteHandler,
 } from "#utils/coupleWrites";
 import { requireCouple } from "#utils/guards";
-import { readCursor } from "#utils/paging";
 import { readQuery } from "#utils/request";
 
 const listQuerySchema = yup.object({ ownerId: createIdField() });
 
-const CURSOR_FIELDS = {
-  fulfilled: createBooleanField().required(),
-  createdAt: createInstantField().required(),
-  id: createIdField().required(),
-};
-
 export const wishRoutes = new Hono()
   .get("/wishes", requireCouple, async (c) => {
     const { ownerId } = readQuery(c, listQuerySchema);
-    const cursor = readCursor(c, CURSOR_FIELDS);
+    const cursor = c.req.query("cursor");
     return c.json(
       await listWishes(c.var.db, c.var.viewer, { ownerId, cursor }),
     );

@@ -1,13 +1,24 @@
-import sql, { empty } from "sql-template-tag";
+import {
+  createBooleanField,
+  createIdField,
+  createInstantField,
+} from "@twomorrow/rules";
+import sql from "sql-template-tag";
 import { createConflictError } from "#utils/errors";
 import { publishToCouple } from "#utils/events";
-import { buildPage, PAGE_SIZE } from "#utils/paging";
+import { queryPage } from "#utils/paging";
 import {
   deleteRecord,
   getRecord,
   insertRecord,
   updateRecord,
 } from "#utils/records";
+
+const SORT_KEY = {
+  isOpen: createBooleanField(),
+  createdAt: createInstantField(),
+  id: createIdField(),
+};
 
 export function presentWish({ sealer }, row) {
   return {
@@ -43,16 +54,12 @@ async function assertOwnWish(tx, viewer, id) {
 
 /** Open wishes come before fulfilled ones, each newest first. */
 export async function listWishes(db, viewer, { ownerId, cursor }) {
-  const afterCursor = cursor
-    ? sql`AND (NOT fulfilled, created_at, id) < (${!cursor.fulfilled}, ${cursor.createdAt}, ${cursor.id})`
-    : empty;
-  const { rows, nextCursor } = buildPage(
-    await db.query(sql`
-      SELECT id, author_id, title, note, url, fulfilled, created_at FROM wishes
-      WHERE couple_id = ${viewer.couple.id} AND author_id = ${ownerId ?? viewer.user.id} ${afterCursor}
-      ORDER BY NOT fulfilled DESC, created_at DESC, id DESC
-      LIMIT ${PAGE_SIZE + 1}`),
-    ({ fulfilled, createdAt, id }) => ({ fulfilled, createdAt, id }),
+  const { rows, nextCursor } = await queryPage(
+    db,
+    sql`
+      SELECT id, author_id, title, note, url, fulfilled, created_at, NOT fulfilled AS is_open
+      FROM wishes WHERE couple_id = ${viewer.couple.id} AND author_id = ${ownerId ?? viewer.user.id}`,
+    { sortKey: SORT_KEY, cursor },
   );
   return { wishes: rows.map((row) => presentWish(viewer, row)), nextCursor };
 }
