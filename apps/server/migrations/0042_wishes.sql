@@ -6,7 +6,7 @@ CREATE TABLE wishes (
   couple_id uuid NOT NULL REFERENCES couples ON DELETE CASCADE,
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   title sealed NOT NULL,
-  note sealed NOT NULL,
+  note sealed,
   url sealed,
   fulfilled boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,

@@ -202,6 +202,16 @@ describe("search", () => {
     },
   );
 
+  test.each([
+    ["lodz", "Łódź"],
+    ["STRASSE", "Straße"],
+    ["tromso", "Tromsø"],
+  ])("matches %j in %j", async (q, title) => {
+    await createMemory(alex, { title });
+
+    expect(await listMemoryTitles(sam, { q })).toEqual([title]);
+  });
+
   test("pages through matches that span several batches", async () => {
     await createMemories(230, (index) =>
       index % 10 === 0 ? `Picnic ${index}` : "Walk",

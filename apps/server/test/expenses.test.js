@@ -122,6 +122,24 @@ describe("settling", () => {
     });
   });
 
+  test("is not outdated by a repeated create", async () => {
+    const { id } = await addExpense(alex, memory, 500);
+    const { expensesVersion } = await sam.get(path);
+
+    await addExpense(alex, memory, 500, { id });
+
+    expect((await requestSettlement(sam, expensesVersion)).status).toBe(200);
+  });
+
+  test("still lets an earlier create be repeated", async () => {
+    const expense = await addExpense(alex, memory, 500);
+    await settleMemory(sam, memory);
+
+    expect(await addExpense(alex, memory, 500, { id: expense.id })).toEqual(
+      expense,
+    );
+  });
+
   test("succeeds for both partners at once", async () => {
     await addExpense(alex, memory, 8000);
     const { expensesVersion } = await sam.get(path);

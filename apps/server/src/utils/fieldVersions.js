@@ -1,3 +1,7 @@
+// A row's `fieldVersions` maps each edited field to `{ writtenAt, userId, authorId }`: when and by
+// whom it was last sent, and who wrote its value.
+import { isDeepStrictEqual } from "node:util";
+
 // The user id breaks ties, so that the result never depends on arrival order.
 function isAtLeastAsNew(version, storedVersion) {
   if (!storedVersion) return true;
@@ -7,27 +11,32 @@ function isAtLeastAsNew(version, storedVersion) {
   return version.userId >= storedVersion.userId;
 }
 
-/**
- * Applies last-write-wins per field. `storedVersions` maps a field name to
- * `{ writtenAt, userId }`; a field that was never edited has no entry.
- */
-export function mergeFieldChanges(storedVersions, changes, viewer) {
-  const version = {
-    writtenAt: viewer.writtenAt.getTime(),
-    userId: viewer.user.id,
-  };
-  const acceptedChanges = {};
-  const fieldVersions = { ...storedVersions };
-  for (const [field, value] of Object.entries(changes)) {
-    if (value !== undefined && isAtLeastAsNew(version, storedVersions[field])) {
-      acceptedChanges[field] = value;
-      fieldVersions[field] = version;
-    }
-  }
-  return { acceptedChanges, fieldVersions };
-}
-
 /** The user who wrote the current value of `field` in `row`. */
 export function getFieldAuthorId(row, field) {
-  return row.fieldVersions[field]?.userId ?? row.authorId;
+  return row.fieldVersions[field]?.authorId ?? row.authorId;
+}
+
+function buildVersion({ writtenAt, user }) {
+  return { writtenAt: writtenAt.getTime(), userId: user.id };
+}
+
+/** False when `field` in `row` has an edit that is later than the viewer's. */
+export function isLatestEdit(row, field, viewer) {
+  return isAtLeastAsNew(buildVersion(viewer), row.fieldVersions[field]);
+}
+
+/** Applies last-write-wins per field. `row` and `changes` hold unsealed values. */
+export function mergeFieldChanges(row, changes, viewer) {
+  const acceptedChanges = {};
+  const fieldVersions = { ...row.fieldVersions };
+  for (const [field, value] of Object.entries(changes)) {
+    if (value === undefined || !isLatestEdit(row, field, viewer)) continue;
+    // Authorship decides what an export holds and a deletion erases, so resending a value keeps it.
+    const authorId = isDeepStrictEqual(value, row[field])
+      ? getFieldAuthorId(row, field)
+      : viewer.user.id;
+    acceptedChanges[field] = value;
+    fieldVersions[field] = { ...buildVersion(viewer), authorId };
+  }
+  return { acceptedChanges, fieldVersions };
 }

@@ -1,9 +1,11 @@
 // CRUD for tables with the columns id, couple_id, author_id, created_at and field_versions.
 // `table` and the camelCase keys of `columns` become SQL identifiers: never pass request input.
+// `columns` hold plain values, which are sealed here; returned rows are as stored.
 import { randomUUID } from "node:crypto";
 import sql, { join, raw } from "sql-template-tag";
 import { createNotFoundError } from "#utils/errors";
 import { mergeFieldChanges } from "#utils/fieldVersions";
+import { sealFields, unsealFields } from "#utils/sealedFields";
 
 export function buildColumnName(key) {
   return raw(`"${key.replace(/[A-Z]/g, "_$&").toLowerCase()}"`);
@@ -25,10 +27,15 @@ export function buildAssignments(columns) {
   );
 }
 
-/** Returns the row, or throws a 404 when the viewer's couple has none with this `id`. */
-export async function getRecord(db, viewer, table, id) {
-  const row = await db.queryRow(sql`
+/** Returns undefined when the viewer's couple has no row with this `id`. */
+export function findRecord(db, viewer, table, id) {
+  return db.queryRow(sql`
     SELECT * FROM ${raw(table)} WHERE id = ${id} AND couple_id = ${viewer.couple.id}`);
+}
+
+/** Returns the row, or throws a 404. */
+export async function getRecord(db, viewer, table, id) {
+  const row = await findRecord(db, viewer, table, id);
   if (!row) throw createNotFoundError();
   return row;
 }
@@ -38,7 +45,7 @@ export async function insertRecord(tx, viewer, table, columns) {
   const id = columns.id ?? randomUUID();
   const entries = listColumns({
     createdAt: viewer.writtenAt,
-    ...columns,
+    ...sealFields(viewer, table, columns),
     id,
     coupleId: viewer.couple.id,
     authorId: viewer.user.id,
@@ -55,14 +62,17 @@ export async function insertRecord(tx, viewer, table, columns) {
 export async function updateRecord(tx, viewer, table, id, columns) {
   const row = await getRecord(tx, viewer, table, id);
   const { acceptedChanges, fieldVersions } = mergeFieldChanges(
-    row.fieldVersions,
+    unsealFields(viewer, table, row),
     columns,
     viewer,
   );
-  return tx.queryRow(sql`
-    UPDATE ${raw(table)} SET ${buildAssignments({ ...acceptedChanges, fieldVersions })}
-    WHERE id = ${id}
-    RETURNING *`);
+  const assignments = buildAssignments({
+    ...sealFields(viewer, table, acceptedChanges),
+    fieldVersions,
+  });
+  return tx.queryRow(
+    sql`UPDATE ${raw(table)} SET ${assignments} WHERE id = ${id} RETURNING *`,
+  );
 }
 
 export async function deleteRecord(tx, viewer, table, id) {

@@ -12,17 +12,20 @@ import { getCapsule } from "#api/capsules/capsules";
 import { attachMedia, unlockMedia } from "#api/media/media";
 import { createConflictError } from "#utils/errors";
 import { publishToCouple, publishToUsers } from "#utils/events";
-import { deleteRecord, getRecord, insertRecord } from "#utils/records";
+import {
+  deleteRecord,
+  findRecord,
+  getRecord,
+  insertRecord,
+} from "#utils/records";
 import { validateInput } from "#utils/request";
 import { getLocalDate } from "#utils/timeZones";
 
 const RESOURCES = ["capsules"];
 
 export async function createCapsule(tx, viewer, input) {
-  const { id, type, body, mediaKey } = input;
-  const isRepeat = await tx.queryRow(
-    sql`SELECT id FROM capsules WHERE id = ${id}`,
-  );
+  const { id, type, mediaKey } = input;
+  const isRepeat = await findRecord(tx, viewer, "capsules", id);
   if (isRepeat) return getCapsule(tx, viewer, id);
 
   // A capsule sealed offline is judged by the date on which it was written.
@@ -32,10 +35,7 @@ export async function createCapsule(tx, viewer, input) {
     const kinds = [CAPSULE_MEDIA_KINDS[type]];
     await attachMedia(tx, viewer, mediaKey, { kinds, locked: true });
   }
-  const row = await insertRecord(tx, viewer, "capsules", {
-    ...input,
-    body: viewer.sealer.seal(body || null),
-  });
+  const row = await insertRecord(tx, viewer, "capsules", input);
   await publishToCouple(tx, viewer, { id: row.id, resources: RESOURCES });
   return getCapsule(tx, viewer, row.id);
 }

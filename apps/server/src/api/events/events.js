@@ -41,8 +41,7 @@ export function selectAllEventRows(db, viewer) {
 
 function buildDetailColumns(viewer, { title, note, ownerId, busy }) {
   assertCoupleMember(viewer, ownerId, "ownerId");
-  const { seal } = viewer.sealer;
-  return { title: seal(title), note: seal(note), ownerId, busy };
+  return { title, note, ownerId, busy };
 }
 
 export async function createEvent(tx, viewer, input) {

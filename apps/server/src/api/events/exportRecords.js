@@ -1,7 +1,7 @@
 import { presentEvent, selectAllEventRows } from "#api/events/events";
-import { presentOwnFields } from "#utils/ownFields";
+import { presentExportRows } from "#utils/exportRows";
 
-export async function exportEvents(db, viewer, { ownOnly }) {
+export async function exportEvents(db, viewer, options) {
   function presentRow(row) {
     const { id, title, note, ownerId, busy } = presentEvent(viewer, row);
     const schedule = { ...row.schedule, skippedDates: row.skippedDates };
@@ -9,9 +9,5 @@ export async function exportEvents(db, viewer, { ownOnly }) {
   }
 
   const rows = await selectAllEventRows(db, viewer);
-  return {
-    events: ownOnly
-      ? presentOwnFields(viewer, rows, presentRow)
-      : rows.map(presentRow),
-  };
+  return { events: presentExportRows(viewer, rows, presentRow, options) };
 }

@@ -1,21 +1,16 @@
 import { EXPENSE_LIMIT_MESSAGE, MAX_EXPENSE_COUNT } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import { presentExpense } from "#api/memories/presentMemories";
-import { createConflictError, createInputError } from "#utils/errors";
+import { createConflictError } from "#utils/errors";
 import { publishToCouple } from "#utils/events";
+import { assertCoupleMember } from "#utils/members";
 import {
   deleteRecord,
+  findRecord,
   getRecord,
   insertRecord,
   updateRecord,
 } from "#utils/records";
-
-function buildColumns({ user, partner, sealer }, input) {
-  if (input.payerId && ![user.id, partner.id].includes(input.payerId)) {
-    throw createInputError("Choose which of you paid.", "payerId");
-  }
-  return { ...input, name: sealer.seal(input.name) };
-}
 
 /** Follows every expense write. Throwing here rolls that write back. */
 async function registerExpenseChange(tx, viewer, memoryId) {
@@ -36,18 +31,26 @@ async function registerExpenseChange(tx, viewer, memoryId) {
 
 export async function createExpense(tx, viewer, memoryId, input) {
   await getRecord(tx, viewer, "memories", memoryId);
-  const columns = { ...buildColumns(viewer, input), memoryId };
-  const row = await insertRecord(tx, viewer, "expenses", columns);
-  if (row.memoryId !== memoryId) {
+  assertCoupleMember(viewer, input.payerId, "payerId");
+  // A repeated create is no change, so it neither outdates a screen nor fails once settled.
+  const storedRow = await findRecord(tx, viewer, "expenses", input.id);
+  if (storedRow?.memoryId === memoryId)
+    return presentExpense(viewer, storedRow);
+  if (storedRow) {
     throw createConflictError("id_in_use", "id names another expense.", "id");
   }
+
+  const row = await insertRecord(tx, viewer, "expenses", {
+    ...input,
+    memoryId,
+  });
   await registerExpenseChange(tx, viewer, memoryId);
   return presentExpense(viewer, row);
 }
 
 export async function updateExpense(tx, viewer, id, changes) {
-  const columns = buildColumns(viewer, changes);
-  const row = await updateRecord(tx, viewer, "expenses", id, columns);
+  assertCoupleMember(viewer, changes.payerId, "payerId");
+  const row = await updateRecord(tx, viewer, "expenses", id, changes);
   await registerExpenseChange(tx, viewer, row.memoryId);
   return presentExpense(viewer, row);
 }

@@ -50,7 +50,7 @@ export async function listDeposits(db, viewer, goalId, cursor) {
 
 function buildColumns(viewer, { id, cents, userId, date, note }) {
   assertCoupleMember(viewer, userId, "userId");
-  return { id, cents, userId, date, note: viewer.sealer.seal(note) };
+  return { id, cents, userId, date, note };
 }
 
 /** Updates the goal of a written `row`. A refusal here rolls the write back. */

@@ -1,13 +1,16 @@
 import sql from "sql-template-tag";
 import { presentDeposit } from "#api/goals/deposits";
 import { buildGoalsQuery, presentGoal } from "#api/goals/goals";
-import { presentOwnFields } from "#utils/ownFields";
+import { presentExportRows } from "#utils/exportRows";
 
-export async function exportGoals(db, viewer, { ownOnly }) {
-  function presentRows(rows, presentRow) {
-    return ownOnly
-      ? presentOwnFields(viewer, rows, presentRow)
-      : rows.map(presentRow);
+export async function exportGoals(db, viewer, options) {
+  function presentGoalRow(row) {
+    const { id, title, targetCents, currency } = presentGoal(viewer, row);
+    return { id, title, targetCents, currency };
+  }
+
+  function presentDepositRow(row) {
+    return { ...presentDeposit(viewer, row), currency: row.currency };
   }
 
   const goalRows = await db.query(
@@ -18,13 +21,12 @@ export async function exportGoals(db, viewer, { ownOnly }) {
     WHERE deposits.couple_id = ${viewer.couple.id}
     ORDER BY date, deposits.created_at`);
   return {
-    goals: presentRows(goalRows, (row) => {
-      const { id, title, targetCents, currency } = presentGoal(viewer, row);
-      return { id, title, targetCents, currency };
-    }),
-    deposits: presentRows(depositRows, (row) => ({
-      ...presentDeposit(viewer, row),
-      currency: row.currency,
-    })),
+    goals: presentExportRows(viewer, goalRows, presentGoalRow, options),
+    deposits: presentExportRows(
+      viewer,
+      depositRows,
+      presentDepositRow,
+      options,
+    ),
   };
 }

@@ -83,26 +83,16 @@ export async function refreshGoal(tx, viewer, id) {
   return getGoal(tx, viewer, id);
 }
 
-function buildColumns({ sealer }, { id, title, targetCents, currency }) {
-  return { id, title: sealer.seal(title), targetCents, currency };
-}
-
 export async function createGoal(tx, viewer, input) {
-  const { id } = await insertRecord(
-    tx,
-    viewer,
-    "goals",
-    buildColumns(viewer, input),
-  );
+  const { id } = await insertRecord(tx, viewer, "goals", input);
   return refreshGoal(tx, viewer, id);
 }
 
 async function assertNoDeposits(tx, goalId) {
-  if (
-    await tx.queryRow(
-      sql`SELECT id FROM deposits WHERE goal_id = ${goalId} LIMIT 1`,
-    )
-  ) {
+  const deposit = await tx.queryRow(
+    sql`SELECT id FROM deposits WHERE goal_id = ${goalId} LIMIT 1`,
+  );
+  if (deposit) {
     const message = "The currency can’t change once money has gone in.";
     throw createConflictError("currency_locked", message, "currency");
   }
@@ -112,7 +102,7 @@ export async function updateGoal(tx, viewer, id, changes) {
   const { currency } = await getRecord(tx, viewer, "goals", id);
   if (changes.currency && changes.currency !== currency)
     await assertNoDeposits(tx, id);
-  await updateRecord(tx, viewer, "goals", id, buildColumns(viewer, changes));
+  await updateRecord(tx, viewer, "goals", id, changes);
   return refreshGoal(tx, viewer, id);
 }
 

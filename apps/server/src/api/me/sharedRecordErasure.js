@@ -24,12 +24,12 @@ const SHARED_TABLES = [
 async function eraseFields(tx, { table, fields }, { coupleId, userId }) {
   const erasedFields = fields.map(
     (field) => sql`${buildColumnName(field)} = CASE
-      WHEN coalesce((field_versions -> ${field}::text ->> 'userId')::uuid, author_id) <> ${userId}
+      WHEN coalesce((field_versions -> ${field}::text ->> 'authorId')::uuid, author_id) <> ${userId}
       THEN ${buildColumnName(field)} END`,
   );
   const remainingVersions = sql`field_versions = (
     SELECT coalesce(jsonb_object_agg(key, value), '{}') FROM jsonb_each(field_versions)
-    WHERE value ->> 'userId' <> ${userId})`;
+    WHERE ${userId} NOT IN (value ->> 'userId', value ->> 'authorId'))`;
   await tx.query(sql`
     UPDATE ${raw(table)} SET ${join([...erasedFields, remainingVersions])}
     WHERE couple_id = ${coupleId}`);

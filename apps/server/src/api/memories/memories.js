@@ -1,11 +1,15 @@
-import sql from "sql-template-tag";
 import { attachMedia } from "#api/media/media";
 import { getMemory } from "#api/memories/presentMemories";
 import { keepReplacedText } from "#api/memories/replacedTexts";
 import { awardStickers } from "#api/stickers/stickers";
 import { publishToCouple } from "#utils/events";
-import { mergeFieldChanges } from "#utils/fieldVersions";
-import { getRecord, insertRecord, updateRecord } from "#utils/records";
+import { isLatestEdit } from "#utils/fieldVersions";
+import {
+  findRecord,
+  getRecord,
+  insertRecord,
+  updateRecord,
+} from "#utils/records";
 
 export function publishMemoryChange(tx, viewer, id) {
   return publishToCouple(tx, viewer, { id, resources: ["memories", "film"] });
@@ -19,41 +23,34 @@ function buildPlace({ placeName, lat = null, lng = null }) {
 /** A queued write may name a trip that was deleted meanwhile; it then links to none. */
 async function resolveTripId(tx, viewer, tripId) {
   if (!tripId) return tripId;
-  const trip = await tx.queryRow(
-    sql`SELECT id FROM trips WHERE id = ${tripId} AND couple_id = ${viewer.couple.id}`,
-  );
+  const trip = await findRecord(tx, viewer, "trips", tripId);
   return trip?.id ?? null;
 }
 
 async function writeFields(tx, viewer, row, input) {
-  const { seal } = viewer.sealer;
-  const columns = {
-    date: input.date,
-    title: seal(input.title),
-    text: seal(input.text),
-    place: seal(buildPlace(input)),
-    tripId: await resolveTripId(tx, viewer, input.tripId),
-    voiceKey: input.voiceKey,
-    coverId: input.coverId,
-    attachmentOrder: input.attachmentOrder,
-  };
-  const { acceptedChanges } = mergeFieldChanges(
-    row.fieldVersions,
-    columns,
-    viewer,
-  );
+  const { date, title, text, voiceKey, coverId, attachmentOrder } = input;
   // A recording that lost to a later edit stays unattached, so the sweep removes it.
-  if (acceptedChanges.voiceKey && acceptedChanges.voiceKey !== row.voiceKey) {
-    await attachMedia(tx, viewer, input.voiceKey, {
+  const hasNewRecording =
+    voiceKey &&
+    voiceKey !== row.voiceKey &&
+    isLatestEdit(row, "voiceKey", viewer);
+  if (hasNewRecording) {
+    await attachMedia(tx, viewer, voiceKey, {
       kinds: ["audio"],
       field: "voiceKey",
     });
   }
-  if (input.text !== undefined) {
-    const isAccepted = "text" in acceptedChanges;
-    await keepReplacedText(tx, viewer, row, { ...input, isAccepted });
-  }
-  await updateRecord(tx, viewer, "memories", row.id, acceptedChanges);
+  if (text !== undefined) await keepReplacedText(tx, viewer, row, input);
+  await updateRecord(tx, viewer, "memories", row.id, {
+    date,
+    title,
+    text,
+    place: buildPlace(input),
+    tripId: await resolveTripId(tx, viewer, input.tripId),
+    voiceKey,
+    coverId,
+    attachmentOrder,
+  });
   await publishMemoryChange(tx, viewer, row.id);
 }
 

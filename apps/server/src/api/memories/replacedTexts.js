@@ -1,7 +1,7 @@
 import sql from "sql-template-tag";
 import { createNotFoundError } from "#utils/errors";
 import { publishToUsers } from "#utils/events";
-import { getFieldAuthorId } from "#utils/fieldVersions";
+import { getFieldAuthorId, isLatestEdit } from "#utils/fieldVersions";
 
 /** An edit made on top of a replaced text continues it, so that text need not be offered back. */
 async function deleteContinuedTexts(tx, viewer, memoryId, baseText) {
@@ -16,11 +16,12 @@ async function deleteContinuedTexts(tx, viewer, memoryId, baseText) {
 
 /**
  * Stores the loser of two concurrent edits of the text in `row`, for its author. `baseText` is
- * the text that the edit started from; `isAccepted` says whether the edit won.
+ * the text that the edit started from.
  */
 export async function keepReplacedText(tx, viewer, row, edit) {
   const storedText = viewer.sealer.unseal(row.text) ?? "";
-  const { text, baseText = storedText, isAccepted } = edit;
+  const { text, baseText = storedText } = edit;
+  const isAccepted = isLatestEdit(row, "text", viewer);
   const isConcurrent = !isAccepted || baseText !== storedText;
   if (!isConcurrent || text === storedText) return;
 

@@ -49,10 +49,7 @@ async function assertEditable(tx, viewer, id) {
 }
 
 export async function createOwnQuestion(tx, viewer, { id, text }) {
-  const row = await insertRecord(tx, viewer, TABLE, {
-    id,
-    text: viewer.sealer.seal(text),
-  });
+  const row = await insertRecord(tx, viewer, TABLE, { id, text });
   if (row.authorId !== viewer.user.id) throw createNotFoundError();
   const queuedQuestions = await listOwnQuestions(tx, viewer);
   if (queuedQuestions.length > MAX_QUEUED_COUNT) {
@@ -65,9 +62,7 @@ export async function createOwnQuestion(tx, viewer, { id, text }) {
 
 export async function updateOwnQuestion(tx, viewer, id, { text }) {
   await assertEditable(tx, viewer, id);
-  const row = await updateRecord(tx, viewer, TABLE, id, {
-    text: viewer.sealer.seal(text),
-  });
+  const row = await updateRecord(tx, viewer, TABLE, id, { text });
   await publishToAuthor(tx, viewer, id);
   return presentOwnQuestion(viewer, row);
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@twomorrow/rules";
 import sql from "sql-template-tag";
-import { createInputError } from "#utils/errors";
 import { publishToCouple } from "#utils/events";
+import { assertCoupleMember } from "#utils/members";
 import { insertRecord, updateRecord } from "#utils/records";
 
 // Long enough for an undo that was queued offline to arrive.
@@ -18,17 +18,11 @@ export function presentTodo({ sealer }, row) {
   };
 }
 
-function checkAssignee({ user, partner }, assignee) {
-  if (assignee && assignee !== user.id && assignee !== partner.id) {
-    throw createInputError("Choose one of the two of you.", "assignee");
-  }
-}
-
 export async function createTodo(tx, viewer, { id, text, assignee }) {
-  checkAssignee(viewer, assignee);
+  assertCoupleMember(viewer, assignee, "assignee");
   const row = await insertRecord(tx, viewer, "todos", {
     id,
-    text: viewer.sealer.seal(text),
+    text,
     assigneeId: assignee,
   });
   await publishToCouple(tx, viewer, { id: row.id, resources: ["todos"] });
@@ -43,9 +37,9 @@ async function updateColumns(tx, viewer, id, columns) {
 
 /** An edit of a deleted to-do is stored in case of an undo, and never restores it. */
 export async function updateTodo(tx, viewer, id, { text, done, assignee }) {
-  checkAssignee(viewer, assignee);
+  assertCoupleMember(viewer, assignee, "assignee");
   const row = await updateColumns(tx, viewer, id, {
-    text: viewer.sealer.seal(text),
+    text,
     assigneeId: assignee,
     ...(done !== undefined && { doneAt: done ? viewer.writtenAt : null }),
   });

@@ -13,27 +13,26 @@ import {
 const SORT_KEY = { startDate: createDateField(), id: createIdField() };
 
 export function presentTrip({ sealer }, row) {
-  const stops = sealer.unseal(row.stops) ?? [];
   return {
     id: row.id,
     title: sealer.unseal(row.title),
     start: row.startDate,
     end: row.endDate,
-    stops: stops.map(({ placeName, lat = null, lng = null }) => ({
-      placeName,
-      lat,
-      lng,
-    })),
+    stops: sealer.unseal(row.stops) ?? [],
   };
 }
 
-function buildColumns({ sealer }, input) {
+function normalizeStop({ placeName, lat = null, lng = null }) {
+  return { placeName, lat, lng };
+}
+
+function buildColumns({ id, title, start, end, stops }) {
   return {
-    id: input.id,
-    title: sealer.seal(input.title),
-    startDate: input.start,
-    endDate: input.end,
-    stops: sealer.seal(input.stops),
+    id,
+    title,
+    startDate: start,
+    endDate: end,
+    stops: stops?.length === 0 ? null : stops?.map(normalizeStop),
   };
 }
 
@@ -51,7 +50,7 @@ export async function getTrip(db, viewer, id) {
 }
 
 export async function createTrip(tx, viewer, input) {
-  const columns = buildColumns(viewer, input);
+  const columns = buildColumns(input);
   const row = await insertRecord(tx, viewer, "trips", columns);
   await awardStickers(tx, viewer);
   await publishToCouple(tx, viewer, { id: row.id, resources: ["trips"] });
@@ -59,7 +58,7 @@ export async function createTrip(tx, viewer, input) {
 }
 
 export async function updateTrip(tx, viewer, id, changes) {
-  const columns = buildColumns(viewer, changes);
+  const columns = buildColumns(changes);
   const row = await updateRecord(tx, viewer, "trips", id, columns);
   await publishToCouple(tx, viewer, { id, resources: ["trips"] });
   return presentTrip(viewer, row);

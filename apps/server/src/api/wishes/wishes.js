@@ -25,20 +25,10 @@ export function presentWish({ sealer }, row) {
     id: row.id,
     ownerId: row.authorId,
     title: sealer.unseal(row.title),
-    note: sealer.unseal(row.note),
+    note: sealer.unseal(row.note) ?? "",
     url: sealer.unseal(row.url),
     fulfilled: row.fulfilled,
     createdAt: row.createdAt,
-  };
-}
-
-function buildColumns({ sealer }, input) {
-  return {
-    id: input.id,
-    title: sealer.seal(input.title),
-    note: sealer.seal(input.note),
-    url: sealer.seal(input.url),
-    fulfilled: input.fulfilled,
   };
 }
 
@@ -65,8 +55,7 @@ export async function listWishes(db, viewer, { ownerId, cursor }) {
 }
 
 export async function createWish(tx, viewer, input) {
-  const columns = buildColumns(viewer, { note: "", ...input });
-  const row = await insertRecord(tx, viewer, "wishes", columns);
+  const row = await insertRecord(tx, viewer, "wishes", input);
   await publishToCouple(tx, viewer, { id: row.id, resources: ["wishes"] });
   return presentWish(viewer, row);
 }
@@ -76,8 +65,7 @@ export async function updateWish(tx, viewer, id, changes) {
   if (Object.keys(changes).some((field) => field !== "fulfilled")) {
     await assertOwnWish(tx, viewer, id);
   }
-  const columns = buildColumns(viewer, changes);
-  const row = await updateRecord(tx, viewer, "wishes", id, columns);
+  const row = await updateRecord(tx, viewer, "wishes", id, changes);
   await publishToCouple(tx, viewer, { id, resources: ["wishes"] });
   return presentWish(viewer, row);
 }
