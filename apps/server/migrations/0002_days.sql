@@ -46,3 +46,13 @@ CREATE TABLE answers (
   PRIMARY KEY (day_id, user_id)
 );
 CREATE INDEX ON answers (user_id);
+
+-- The zones that a partner recently left, for judging what was written offline before the move.
+CREATE TABLE former_time_zones (
+  couple_id uuid NOT NULL REFERENCES couples ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  tz text NOT NULL,
+  ended_at timestamptz NOT NULL
+);
+CREATE INDEX ON former_time_zones (couple_id);
+CREATE INDEX ON former_time_zones (user_id);

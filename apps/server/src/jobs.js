@@ -8,6 +8,7 @@ import {
 import { purgeDeletedMemories } from "#api/memories/deletedMemories";
 import { deleteIdleSessions } from "#api/sessions/sessions";
 import { purgeDeletedTodos } from "#api/todos/todos";
+import { deleteExpiredZones } from "#utils/formerZones";
 import { deleteExpiredRateLimits } from "#utils/rateLimits";
 
 // A failed run is not retried, because the next one does the same work.
@@ -22,6 +23,7 @@ export async function runCleanup(services) {
   await deleteIdleSessions(services);
   await deleteExpiredCodes(services);
   await deleteExpiredRateLimits(services);
+  await deleteExpiredZones(services);
   await sweepUnattachedMedia(services);
   await removeDeletedMediaFiles(services);
 }

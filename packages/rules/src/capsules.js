@@ -7,6 +7,7 @@ import {
 } from "./fields.js";
 
 export const CAPSULE_BODY_MAX_LENGTH = 5000;
+export const OPEN_DATE_MESSAGE = "Choose tomorrow or a later day.";
 
 /** The kind of media that each capsule type holds. */
 export const CAPSULE_MEDIA_KINDS = {
@@ -37,7 +38,7 @@ export function getEarliestOpenDate(authorDate) {
 export function createDatedCapsuleSchema(authorDate) {
   return capsuleSchema.shape({
     openOn: capsuleSchema.fields.openOn.test({
-      message: "Choose tomorrow or a later day.",
+      message: OPEN_DATE_MESSAGE,
       skipAbsent: true,
       test: (openOn) => openOn >= getEarliestOpenDate(authorDate),
     }),

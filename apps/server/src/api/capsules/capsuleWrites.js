@@ -1,6 +1,7 @@
 import {
   CAPSULE_MEDIA_KINDS,
-  createDatedCapsuleSchema,
+  getEarliestOpenDate,
+  OPEN_DATE_MESSAGE,
 } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import {
@@ -10,27 +11,36 @@ import {
 } from "#api/capsules/capsuleLock";
 import { getCapsule } from "#api/capsules/capsules";
 import { attachMedia, unlockMedia } from "#api/media/media";
-import { createConflictError } from "#utils/errors";
+import { createConflictError, createInputError } from "#utils/errors";
 import { publishToCouple, publishToUsers } from "#utils/events";
+import { isValidInWritingZones } from "#utils/formerZones";
 import {
   deleteRecord,
   findRecord,
   getRecord,
   insertRecord,
 } from "#utils/records";
-import { validateInput } from "#utils/request";
 import { getLocalDate } from "#utils/timeZones";
 
 const RESOURCES = ["capsules"];
+
+/** A capsule sealed offline is judged by the date on which it was written. */
+async function assertFutureOpenDate(tx, viewer, openOn) {
+  const isFuture = await isValidInWritingZones(
+    tx,
+    viewer,
+    ({ writtenAt, user }) =>
+      openOn >= getEarliestOpenDate(getLocalDate(writtenAt, user.tz)),
+  );
+  if (!isFuture) throw createInputError(OPEN_DATE_MESSAGE, "openOn");
+}
 
 export async function createCapsule(tx, viewer, input) {
   const { id, type, mediaKey } = input;
   const isRepeat = await findRecord(tx, viewer, "capsules", id);
   if (isRepeat) return getCapsule(tx, viewer, id);
 
-  // A capsule sealed offline is judged by the date on which it was written.
-  const authorDate = getLocalDate(viewer.writtenAt, viewer.user.tz);
-  validateInput(createDatedCapsuleSchema(authorDate), input);
+  await assertFutureOpenDate(tx, viewer, input.openOn);
   if (mediaKey) {
     const kinds = [CAPSULE_MEDIA_KINDS[type]];
     await attachMedia(tx, viewer, mediaKey, { kinds, locked: true });

@@ -7,21 +7,29 @@ import { awardStickers } from "#api/stickers/stickers";
 import { getAnswerDeadline } from "#utils/coupleDay";
 import { createConflictError } from "#utils/errors";
 import { publishToCouple } from "#utils/events";
+import { isValidInWritingZones } from "#utils/formerZones";
 
 const OFFLINE_GRACE_PERIOD_MS = 48 * HOUR_MS;
 
-function isAnswerOnTime({ now, writtenAt, user, partner }, date) {
+function isAnswerOnTime(tx, viewer, date) {
+  const { now, writtenAt } = viewer;
   const answeredAt =
     now - writtenAt <= OFFLINE_GRACE_PERIOD_MS ? writtenAt : now;
-  return answeredAt < getAnswerDeadline(date, user.tz, partner.tz);
+  return isValidInWritingZones(
+    tx,
+    { ...viewer, writtenAt: answeredAt },
+    ({ user, partner }) =>
+      answeredAt < getAnswerDeadline(date, user.tz, partner.tz),
+  );
 }
 
 // The later text wins, and a late edit never undoes an answer that was on time.
 async function upsertAnswer(tx, viewer, day, text) {
+  const isOnTime = await isAnswerOnTime(tx, viewer, day.date);
   await tx.query(sql`
     INSERT INTO answers (day_id, user_id, text, on_time, written_at)
     VALUES (${day.id}, ${viewer.user.id}, ${viewer.sealer.seal(text)},
-      ${isAnswerOnTime(viewer, day.date)}, ${viewer.writtenAt})
+      ${isOnTime}, ${viewer.writtenAt})
     ON CONFLICT (day_id, user_id) DO UPDATE
     SET text = CASE WHEN excluded.written_at >= answers.written_at THEN excluded.text ELSE answers.text END,
       written_at = greatest(answers.written_at, excluded.written_at),

@@ -6,7 +6,9 @@ import {
   refreshIndicators,
 } from "#api/days/rollover";
 import { getAnswerDeadline } from "#utils/coupleDay";
+import { lockCouple } from "#utils/coupleWrites";
 import { publishToCouple } from "#utils/events";
+import { replaceZones, saveFormerZone } from "#utils/formerZones";
 
 // No older day can still be on time for either partner.
 const MAX_OPEN_PAST_DAY_COUNT = 2;
@@ -26,8 +28,19 @@ function isShortened(date, viewerBefore, viewerAfter) {
   );
 }
 
+// Partners who travel together report at once, so the zones are read again under the lock.
+async function lockCoupleZones(tx, viewer) {
+  const lockedViewer = await lockCouple(tx, viewer);
+  const rows = await tx.query(
+    sql`SELECT id AS user_id, tz FROM users WHERE couple_id = ${viewer.couple.id}`,
+  );
+  return replaceZones(lockedViewer, rows);
+}
+
 /** Moves the couple's day to the viewer's new `timeZone`, excusing days that it shortens or skips. */
-export async function applyTimeZoneChange(tx, viewer, timeZone) {
+export async function applyTimeZoneChange(tx, requestViewer, timeZone) {
+  const viewer = await lockCoupleZones(tx, requestViewer);
+  await saveFormerZone(tx, viewer);
   // Storing the old zone's day first keeps the couple's day from going back.
   const viewerBefore = await applyRollover(tx, viewer);
   const viewerAfter = {

@@ -2,7 +2,6 @@ import { ADULT_AGE, DEFAULT_AVATAR, isAdult } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import { listFormerCouples } from "#api/couple/formerCouples";
 import { applyTimeZoneChange } from "#api/days/timeZoneChange";
-import { lockCouple } from "#utils/coupleWrites";
 import { ApiError, createSessionError } from "#utils/errors";
 import { publishToCouple, publishToUsers } from "#utils/events";
 import { buildAssignments } from "#utils/records";
@@ -56,7 +55,7 @@ export async function updateProfile(tx, viewer, changes) {
   if (Object.values(columns).every((value) => value === undefined)) return;
 
   if (viewer.couple && hasZoneChanged) {
-    await applyTimeZoneChange(tx, await lockCouple(tx, viewer), tz);
+    await applyTimeZoneChange(tx, viewer, tz);
   }
   await tx.query(
     sql`UPDATE users SET ${buildAssignments(columns)} WHERE id = ${viewer.user.id}`,

@@ -8,25 +8,31 @@ import {
   createNotFoundError,
 } from "#utils/errors";
 import { publishToCouple } from "#utils/events";
+import { isValidInWritingZones } from "#utils/formerZones";
 
 const RESOURCES = ["today", "photos"];
 
-function matchOwnPost({ couple, user }, date) {
+function buildOwnPostCondition({ couple, user }, date) {
   return sql`couple_id = ${couple.id} AND date = ${date} AND user_id = ${user.id}`;
 }
 
 function findOwnPost(tx, viewer, date) {
   return tx.queryRow(
-    sql`SELECT media_key, posted_at FROM daily_photos WHERE ${matchOwnPost(viewer, date)}`,
+    sql`SELECT media_key, posted_at FROM daily_photos WHERE ${buildOwnPostCondition(viewer, date)}`,
   );
 }
 
 /** Judged at `writtenAt`, so that a change queued offline keeps its day. */
-function hasDayEnded({ writtenAt, user, partner }, date) {
-  return computeCoupleDay(writtenAt, [user.tz, partner.tz]) > date;
+function isWrittenDuringDay(tx, viewer, date) {
+  return isValidInWritingZones(
+    tx,
+    viewer,
+    ({ writtenAt, user, partner }) =>
+      computeCoupleDay(writtenAt, [user.tz, partner.tz]) <= date,
+  );
 }
 
-function checkDate(viewer, date) {
+function assertCoupleDate(viewer, date) {
   if (date > getCoupleDay(viewer)) {
     throw createInputError("That day hasn’t started yet.");
   }
@@ -36,12 +42,12 @@ function checkDate(viewer, date) {
 }
 
 export async function postPhoto(tx, viewer, { date, mediaKey }) {
-  checkDate(viewer, date);
+  assertCoupleDate(viewer, date);
   const post = await findOwnPost(tx, viewer, date);
   const isObsolete =
     post?.mediaKey === mediaKey || post?.postedAt > viewer.writtenAt;
   if (isObsolete) return getPhotoDay(tx, viewer, date);
-  if (post && hasDayEnded(viewer, date)) {
+  if (post && !(await isWrittenDuringDay(tx, viewer, date))) {
     throw createConflictError(
       "photo_final",
       "That day is over, so its photo can’t be replaced.",
@@ -68,10 +74,11 @@ export async function removePhoto(tx, viewer, date) {
   if (!post?.mediaKey || post.postedAt > viewer.writtenAt) {
     throw createNotFoundError();
   }
+  const isOwnPost = buildOwnPostCondition(viewer, date);
   await tx.query(
-    hasDayEnded(viewer, date)
-      ? sql`UPDATE daily_photos SET media_key = NULL WHERE ${matchOwnPost(viewer, date)}`
-      : sql`DELETE FROM daily_photos WHERE ${matchOwnPost(viewer, date)}`,
+    (await isWrittenDuringDay(tx, viewer, date))
+      ? sql`DELETE FROM daily_photos WHERE ${isOwnPost}`
+      : sql`UPDATE daily_photos SET media_key = NULL WHERE ${isOwnPost}`,
   );
   await publishToCouple(tx, viewer, { id: date, resources: RESOURCES });
   return getPhotoDay(tx, viewer, date);
