@@ -152,6 +152,7 @@ describe("editing a memory", () => {
     [{ title: null }],
     [{ date: null }],
     [{ date: "" }],
+    [{ lat: 41.9, lng: 12.5 }],
   ])("refuses %j", async (changes) => {
     const { id } = await createMemory(alex);
 

@@ -7,6 +7,7 @@ import { exportGoals } from "#api/goals/exportRecords";
 import { loadViewerByToken } from "#utils/viewer";
 
 const SOFA = { title: "A sofa", targetCents: 100_000, currency: "EUR" };
+const YEN_TARGET = { targetCents: 160_000, currency: "JPY" };
 
 const server = setUpSuiteServer();
 let alex, sam, goalPath, depositsPath;
@@ -115,13 +116,19 @@ test("a deposit is dated on its author’s own day", async () => {
 test("the currency is fixed once money has gone in", async () => {
   await alex.post(depositsPath, { cents: 1000 });
 
-  expect(
-    (await sam.request("PATCH", goalPath, { currency: "JPY" })).body.error,
-  ).toBe("currency_locked");
+  expect((await sam.request("PATCH", goalPath, YEN_TARGET)).body.error).toBe(
+    "currency_locked",
+  );
+});
+
+test("a new currency without a new target is refused", async () => {
+  const response = await sam.request("PATCH", goalPath, { currency: "JPY" });
+
+  expect(response.status).toBe(400);
 });
 
 test("an amount queued in the old currency is refused", async () => {
-  await sam.patch(goalPath, { currency: "JPY" });
+  await sam.patch(goalPath, YEN_TARGET);
 
   const response = await alex.request("POST", depositsPath, {
     cents: 1000,

@@ -19,11 +19,18 @@ const MAX_DEPOSIT_NOTE_LENGTH = 120;
 const TITLE_MESSAGE = "Say what you’re saving for.";
 const AMOUNT_MESSAGE = "Enter an amount.";
 
-export const goalChangesSchema = yup.object({
-  title: createTextField(MAX_GOAL_TITLE_LENGTH).min(1, TITLE_MESSAGE),
-  targetCents: createCentsField(),
-  currency: createCurrencyField(),
-});
+export const goalChangesSchema = yup
+  .object({
+    title: createTextField(MAX_GOAL_TITLE_LENGTH).min(1, TITLE_MESSAGE),
+    targetCents: createCentsField(),
+    currency: createCurrencyField(),
+  })
+  .test({
+    // Minor units mean another amount in another currency.
+    message: "currency must be sent with targetCents.",
+    test: ({ targetCents, currency }) =>
+      currency === undefined || targetCents !== undefined,
+  });
 
 export const goalSchema = yup.object({
   id: createIdField(),

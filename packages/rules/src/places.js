@@ -4,7 +4,8 @@ import { createNumberField, createTextField } from "./fields.js";
 
 export * from "./coordinates.js";
 
-export const MAX_PLACE_NAME_LENGTH = 120;
+const MAX_PLACE_NAME_LENGTH = 120;
+const NAME_MESSAGE = "Give this place a name.";
 
 export function hasCoordinates(place) {
   return typeof place.lat === "number" && typeof place.lng === "number";
@@ -23,7 +24,13 @@ function createCoordinateField(limit, otherField) {
 /** The optional fields of a place. A free-text place has null coordinates. */
 export function createPlaceFields() {
   return {
-    placeName: createTextField(MAX_PLACE_NAME_LENGTH).nullable(),
+    placeName: createTextField(MAX_PLACE_NAME_LENGTH)
+      .nullable()
+      .test({
+        message: NAME_MESSAGE,
+        test: (placeName, { parent }) =>
+          Boolean(placeName) || !hasCoordinates(parent),
+      }),
     lat: createCoordinateField(MAX_LATITUDE, "lng"),
     lng: createCoordinateField(MAX_LONGITUDE, "lat"),
   };
@@ -31,9 +38,7 @@ export function createPlaceFields() {
 
 export const placeSchema = yup.object({
   ...createPlaceFields(),
-  placeName: createTextField(MAX_PLACE_NAME_LENGTH).required(
-    "Give this place a name.",
-  ),
+  placeName: createTextField(MAX_PLACE_NAME_LENGTH).required(NAME_MESSAGE),
 });
 
 export const placeSearchSchema = yup.object({
