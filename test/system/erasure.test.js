@@ -1,9 +1,9 @@
 import { DAY_MS } from "@twomorrow/rules";
 import { runCleanup } from "@twomorrow/server/jobs";
 import sql from "sql-template-tag";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { downloadArchive } from "../support/archive.js";
-import { createRecord } from "../support/markedContent.js";
+import { createRecord, uploadMarkedAudio } from "../support/markedContent.js";
 import { createPopulatedCouple } from "../support/populatedCouple.js";
 import { createCouple } from "../support/server.js";
 import { dumpRows, findLinesContaining } from "../support/storageScan.js";
@@ -64,6 +64,19 @@ test("deleting an account at once leaves no row or file of that person", async (
       traces,
     ),
   ).toEqual([]);
+});
+
+test("a disk failure during a deletion leaves its files to the cleanup job", async () => {
+  const { alex } = await createCouple(server);
+  const mediaKey = await uploadMarkedAudio(alex);
+  vi.spyOn(server.services.mediaStore, "remove").mockRejectedValueOnce(
+    new Error("EIO"),
+  );
+
+  await alex.delete("/me");
+  await runCleanup(server.services);
+
+  expect(findLinesContaining(listFileNames(), [mediaKey])).toEqual([]);
 });
 
 test("deleting both accounts removes the couple, and leaves another untouched", async () => {

@@ -49,6 +49,23 @@ test("markup in users' text stays text in the diary", async () => {
   expect(diaryHtml).toContain("&lt;script&gt;");
 });
 
+test("the diary has a word for a partner who set no name", async () => {
+  const { alex } = await createCouple(server, { sam: { name: undefined } });
+
+  expect((await downloadArchive(alex)).diaryHtml).toContain(
+    "Alex &amp; Someone",
+  );
+});
+
+test("the export holds the countdown", async () => {
+  const { alex, sam } = await createCouple(server);
+  const { meetAt } = await sam.put("/countdown", {
+    meetAt: "2027-04-01T10:00Z",
+  });
+
+  expect((await downloadArchive(alex)).records.couple.meetAt).toBe(meetAt);
+});
+
 test("the diary loads nothing from the network", async () => {
   const { alex } = await createPopulatedCouple(server);
 

@@ -153,6 +153,23 @@ test("every idea fits its gap’s length and time of day", async () => {
   }
 });
 
+test.each([
+  ["11:01", "13:01"],
+  ["17:01", "19:01"],
+  ["21:00", "23:00"],
+])(
+  "a gap from %s to %s has ten ideas with every topic avoided",
+  async (gapStart, gapEnd) => {
+    await sam.patch("/preferences", { avoidedTopics: TOPICS });
+    await addOwnEvent(alex, "00:00", gapStart, { rrule: "FREQ=DAILY" });
+    await addOwnEvent(alex, gapEnd, "23:59", { rrule: "FREQ=DAILY" });
+
+    const { gaps } = await alex.get("/ideas");
+
+    expect(gaps.map(({ ideas }) => ideas.length)).toEqual(Array(14).fill(10));
+  },
+);
+
 test("the partner’s avoided topics are kept out", async () => {
   await sam.patch("/preferences", { avoidedTopics: TOPICS });
 

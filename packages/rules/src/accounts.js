@@ -8,7 +8,7 @@ import {
 } from "./fields.js";
 
 export const ADULT_AGE = 18;
-export const NAME_MAX_LENGTH = 40;
+const NAME_MAX_LENGTH = 40;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const OAUTH_CLIENT_ID = "twomorrow";
 export const OAUTH_REDIRECT_URI = "twomorrow://sign-in";

@@ -4,7 +4,7 @@ import { questionIdField } from "./questions.js";
 
 export const ANSWER_MAX_LENGTH = 2000;
 export const REPLY_MAX_LENGTH = 280;
-export const REACTIONS = ["love", "laugh", "moved", "surprised", "hug"];
+const REACTIONS = ["love", "laugh", "moved", "surprised", "hug"];
 export const QUESTION_CHANGED_MESSAGE =
   "The question changed while you were writing. Your words are still here.";
 

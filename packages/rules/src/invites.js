@@ -3,7 +3,7 @@ import { createStringField } from "./fields.js";
 
 export const INVITE_CODE_LENGTH = 6;
 
-export function normalizeInviteCode(text) {
+function normalizeInviteCode(text) {
   return text.replace(/[\s\p{Pd}]/gu, "").toUpperCase();
 }
 

@@ -39,7 +39,11 @@ async function exportProfile(db, viewer) {
     db,
     viewer,
   );
-  return { profile: { id, email, name, birthDate, tz, avatar }, couple };
+  const { meetAt, bestStreak } = viewer.couple;
+  return {
+    profile: { id, email, name, birthDate, tz, avatar },
+    couple: couple && { ...couple, meetAt, bestStreak },
+  };
 }
 
 /** A ZIP of media/, data.json and diary.html. Media is read only as fast as the client downloads. */

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { html, raw } from "hono/html";
 import { listDiaryEntries } from "#api/export/diaryEntries";
+import { getDisplayName } from "#utils/members";
 
 const STYLESHEET = readFileSync(new URL("diary.css", import.meta.url), "utf8");
 
@@ -52,10 +53,12 @@ function formatPeriod(entries) {
 /** One page with no script and no remote resource, which links to the archive's media files. */
 export function renderDiary(records) {
   const { profile, couple } = records;
-  const title = couple
-    ? `${profile.name} & ${couple.partner.name}`
-    : profile.name;
-  const entries = listDiaryEntries(records);
+  const names = {
+    own: getDisplayName(profile.name),
+    partner: getDisplayName(couple?.partner.name),
+  };
+  const title = couple ? `${names.own} & ${names.partner}` : names.own;
+  const entries = listDiaryEntries(records, names);
   const years = groupEntries(entries, (entry) => entry.date.slice(0, 4));
   const page = html`<!doctype html>
     <html lang="en">

@@ -95,10 +95,8 @@ function renderTrip(trip) {
 }
 
 /** Returns `{ date, markup }` for each record that belongs in the diary, oldest first. */
-export function listDiaryEntries(records) {
-  const { profile, couple, days, dailyPhotos, memories, capsules, trips } =
-    records;
-  const names = { own: profile.name, partner: couple?.partner.name };
+export function listDiaryEntries(records, names) {
+  const { profile, days, dailyPhotos, memories, capsules, trips } = records;
   const getName = (userId) =>
     userId === profile.id ? names.own : names.partner;
   return [

@@ -3,7 +3,7 @@ import { dissolveCouple } from "#api/couple/formerCouples";
 import { lockMembership } from "#api/couple/membership";
 import { buildEmailChangeKey } from "#api/me/emailChange";
 import { eraseFromSharedRecords } from "#api/me/sharedRecordErasure";
-import { removeDeletedMediaFiles } from "#api/media/cleanup";
+import { logRemovalFailure, removeDeletedMediaFiles } from "#api/media/cleanup";
 import { CLOSE_CODE_SESSION_ENDED, disconnectSockets } from "#utils/events";
 
 export async function deleteAccount(services, viewer) {
@@ -27,5 +27,7 @@ export async function deleteAccount(services, viewer) {
     // Foreign keys cascade to every row that this user authored.
     await tx.query(sql`DELETE FROM users WHERE id = ${user.id}`);
   });
-  await removeDeletedMediaFiles(services);
+  await removeDeletedMediaFiles(services).catch((error) =>
+    logRemovalFailure(services, error),
+  );
 }

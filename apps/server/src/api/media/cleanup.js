@@ -26,12 +26,17 @@ export async function removeDeletedMediaFiles(services) {
   } while (removedCount > 0);
 }
 
-/** Middleware for routes that can detach media. The write has committed, so a failure is left to the job. */
+/** For a removal that follows a committed write: the cleanup job retries it. */
+export function logRemovalFailure({ logger }, err) {
+  logger.warn({ err }, "media file removal failed");
+}
+
+/** Middleware for routes that can detach media. */
 export async function removeFilesAfterWrite(c, next) {
   const { services } = c.var;
   await next();
-  await removeFileBatch(services).catch((err) =>
-    services.logger.warn({ err }, "media file removal failed"),
+  await removeFileBatch(services).catch((error) =>
+    logRemovalFailure(services, error),
   );
 }
 

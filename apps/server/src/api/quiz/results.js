@@ -4,6 +4,7 @@ import { describeCouple } from "#api/quiz/description";
 import { TRAITS } from "#api/quiz/questionnaire";
 import { buildQuizQuery, unsealQuiz } from "#api/quiz/quizRecords";
 import { computeCloseness, computeTraitScore } from "#api/quiz/scoring";
+import { getDisplayName } from "#utils/members";
 import { buildPage, decodeCursor } from "#utils/paging";
 
 const RESULT_PAGE_SIZE = 4;
@@ -37,8 +38,8 @@ function presentTrait(trait, quiz, previousQuiz) {
 // Derived on each read, so that it uses current names and goes when either partner's answers do.
 function presentResult(names, quiz, previousQuiz) {
   const { descriptions, ...texts } = describeCouple([
-    { name: names.ownName, answers: quiz.myAnswers },
-    { name: names.partnerName, answers: quiz.partnerAnswers },
+    { name: getDisplayName(names.ownName), answers: quiz.myAnswers },
+    { name: getDisplayName(names.partnerName), answers: quiz.partnerAnswers },
   ]);
   return {
     id: quiz.id,
