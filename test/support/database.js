@@ -23,20 +23,21 @@ export async function createScratchDatabase(
   return databaseUrl;
 }
 
-/** Global setup for Vitest and Playwright: migrates once per run, and returns the teardown. */
-export default async function createTemplateDatabase() {
+/** Runs `prepare({ db, logger, keyring })` on the run's template, and returns the teardown. */
+export async function createTemplateDatabase(prepare) {
   const databaseUrl = await createScratchDatabase();
   const logger = createLogger();
   const db = connectDatabase(databaseUrl, logger);
   try {
-    await prepareDatabase({
-      db,
-      logger,
-      keyring: createKeyring(TEST_SECRET_KEY),
-    });
+    await prepare({ db, logger, keyring: createKeyring(TEST_SECRET_KEY) });
   } finally {
     await db.pool.end();
   }
   process.env.TEMPLATE_DATABASE_NAME = getDatabaseName(databaseUrl);
   return () => dropDatabase(databaseUrl);
+}
+
+/** Playwright's global setup: a template with every town. */
+export default function createFullTemplateDatabase() {
+  return createTemplateDatabase(prepareDatabase);
 }

@@ -1,7 +1,9 @@
 // Creates records through the API. Every private value contains MARKER, so a scan can find a leak.
 import { createAudio } from "@twomorrow/dev/media/audio";
-import { uploadPicture } from "@twomorrow/dev/media/uploads";
 import { addDays } from "@twomorrow/rules";
+import { uploadSmallPicture } from "./media.js";
+
+export { uploadSmallPicture };
 
 export const MARKER = "MARKED-PRIVATE";
 export const MARKED_PLACE = {
@@ -12,10 +14,6 @@ export const MARKED_PLACE = {
 
 export async function getCurrentDate(user) {
   return (await user.get("/today")).date;
-}
-
-export function uploadSmallPicture(user, seed = 1) {
-  return uploadPicture(user, { seed, width: 64, height: 48 });
 }
 
 /** Audio is stored byte for byte, so its `marker` would show in an unsealed file. */

@@ -38,9 +38,14 @@ const COUPLE_ROUTES = listRoutes().filter(
 );
 
 const server = setUpSuiteServer();
+let unpairedUser, emptyCouple;
 
-// A list that is not scoped to its couple would return this content.
-beforeAll(() => createPopulatedCouple(server));
+beforeAll(async () => {
+  // A list that is not scoped to its couple would return this content.
+  await createPopulatedCouple(server);
+  unpairedUser = await createUser(server);
+  emptyCouple = await createCouple(server);
+});
 
 /** Builds a valid request of a new couple, for the tests of one `describe` block. */
 function setUpRequest(route) {
@@ -54,7 +59,7 @@ function setUpRequest(route) {
 }
 
 async function expectNothingForAnotherCouple({ couple, request }) {
-  // The other couple's own valid request, aimed at this couple's record.
+  // The other couple's own valid request, with this couple's record ids.
   const route = `${request.method} ${request.pattern}`;
   const otherRequest = await buildRequest(
     route,
@@ -77,22 +82,6 @@ async function expectNothingForAnotherCouple({ couple, request }) {
     expect(JSON.stringify(body)).not.toContain(privateText);
   }
 }
-
-test.each(COUPLE_ROUTES.filter((route) => route.startsWith("GET")))(
-  "%s shows a new couple no content",
-  async (route) => {
-    const request = await buildRequest(
-      route,
-      await createCouple(server),
-      server,
-    );
-    const { alex: sender } = await createCouple(server);
-
-    const { body } = await sendRequest({ ...request, sender });
-
-    expect(JSON.stringify(body)).not.toContain(MARKER);
-  },
-);
 
 test("another couple's id cannot be exported", async () => {
   const { coupleId } = await createCouple(server);
@@ -123,9 +112,17 @@ describe.each([...SESSION_ROUTES, ...COUPLE_ROUTES])("%s", (route) => {
   test("gives another couple nothing", () =>
     expectNothingForAnotherCouple(context));
 
+  if (route.startsWith("GET")) {
+    test("shows a new couple no content", async () => {
+      const { body } = await context.sendAs(emptyCouple.alex);
+
+      expect(JSON.stringify(body)).not.toContain(MARKER);
+    });
+  }
+
   if (COUPLE_ROUTES.includes(route)) {
     test("is a 403 for an unpaired user", async () => {
-      expect((await context.sendAs(await createUser(server))).status).toBe(403);
+      expect((await context.sendAs(unpairedUser)).status).toBe(403);
     });
 
     test("is a 403 for an ex-partner", async () => {
@@ -166,10 +163,7 @@ describe.each(SIGNED_ROUTES)("%s", (route) => {
   test("is a 404 with a session but no signature", async () => {
     const { pathname } = new URL(context.request.signedUrl);
 
-    for (const sender of [
-      await createUser(server),
-      (await createCouple(server)).alex,
-    ]) {
+    for (const sender of [unpairedUser, emptyCouple.alex]) {
       expect((await sender.request("GET", pathname)).status).toBe(404);
     }
   });

@@ -3,7 +3,7 @@ import { runner as runMigrations } from "node-pg-migrate";
 import sql from "sql-template-tag";
 import { importPlaces } from "#api/places/importPlaces";
 
-async function migrateDatabase({ db, logger }) {
+export async function migrateDatabase({ db, logger }) {
   const client = await db.pool.connect();
   try {
     await runMigrations({

@@ -2,6 +2,7 @@ import { answerToday, createCouple } from "@twomorrow/test/server";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
 import { beforeEach, expect, test } from "vitest";
 import { loadPickerContext } from "#api/questions/pickerContext";
+import { QUESTIONS } from "#api/questions/questionBank";
 import { loadViewerByToken } from "#utils/viewer";
 import { openNextDay } from "./support/days.js";
 
@@ -122,7 +123,8 @@ test("the partner cannot undo a flag", async () => {
 });
 
 test("a question that the couple never saw cannot be flagged", async () => {
-  const body = { questionId: "gentle-001", reason: "repetitive" };
+  const premiumQuestion = QUESTIONS.find(({ premium }) => premium);
+  const body = { questionId: premiumQuestion.id, reason: "repetitive" };
 
   expect((await alex.request("POST", "/flags", body)).status).toBe(404);
 });

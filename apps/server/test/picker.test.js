@@ -2,12 +2,8 @@ import { addDays, FREE_WRITING_QUESTION_ID } from "@twomorrow/rules";
 import { describe, expect, test } from "vitest";
 import { pickPremiumQuestion, pickQuestion } from "#api/questions/picker";
 import { QUESTIONS, QUESTIONS_BY_ID } from "#api/questions/questionBank";
-import {
-  buildContext,
-  createRandom,
-  measureShare,
-  PICK_DATE,
-} from "./support/picker.js";
+import { buildContext, measureShare, PICK_DATE } from "./support/picker.js";
+import { createRandom } from "./support/random.js";
 
 const QUESTION = { id: "money", tags: ["money"], intensity: 2, premium: false };
 const OWN_QUESTION = { id: "own", tags: [], intensity: 2, isOwn: true };

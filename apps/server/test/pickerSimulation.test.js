@@ -10,12 +10,8 @@ import { expect, test } from "vitest";
 import { pickQuestion } from "#api/questions/picker";
 import { QUESTIONS } from "#api/questions/questionBank";
 import { SIGNAL_TAGS } from "#api/questions/weights";
-import {
-  buildContext,
-  createRandom,
-  measureShare,
-  PICK_DATE,
-} from "./support/picker.js";
+import { buildContext, measureShare, PICK_DATE } from "./support/picker.js";
+import { createRandom } from "./support/random.js";
 
 const YEAR_DAY_COUNT = 365;
 const seedArbitrary = fc.integer({ min: 1, max: 2 ** 31 - 2 });

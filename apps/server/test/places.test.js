@@ -3,12 +3,15 @@ import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
 import fc from "fast-check";
 import sql from "sql-template-tag";
 import { beforeAll, expect, test } from "vitest";
+import { collectSearchKeys, readTowns } from "#api/places/geoNames";
 import { importPlaces } from "#api/places/importPlaces";
 
 const server = setUpSuiteServer();
 let alex;
 
 beforeAll(async () => {
+  await server.db.query(sql`TRUNCATE places, place_names`);
+  await Promise.all([importPlaces(server.db), importPlaces(server.db)]);
   ({ alex } = await createCouple(server));
 });
 
@@ -125,18 +128,18 @@ test.each(["lat=91&lng=0", "lat=north&lng=0", "lat=0"])(
   },
 );
 
-test(
-  "two concurrent imports fill the tables once",
-  { timeout: 120_000 },
-  async () => {
-    const countRows = () =>
-      server.db.queryRow(sql`
-      SELECT (SELECT count(*) FROM places) AS place_count, (SELECT count(*) FROM place_names) AS name_count`);
-    const expectedCounts = await countRows();
-    await server.db.query(sql`TRUNCATE places, place_names`);
+test("two concurrent imports fill the tables once", async () => {
+  const towns = await readTowns();
 
-    await Promise.all([importPlaces(server.db), importPlaces(server.db)]);
+  const counts = await server.db.queryRow(sql`
+    SELECT (SELECT count(*) FROM places) AS place_count,
+      (SELECT count(*) FROM place_names) AS name_count`);
 
-    expect(await countRows()).toEqual(expectedCounts);
-  },
-);
+  expect(counts).toEqual({
+    placeCount: towns.length,
+    nameCount: towns.reduce(
+      (sum, town) => sum + collectSearchKeys(town).size,
+      0,
+    ),
+  });
+});

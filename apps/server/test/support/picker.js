@@ -1,18 +1,9 @@
 import { addDays } from "@twomorrow/rules";
 import { pickQuestion } from "#api/questions/picker";
 import { QUESTIONS } from "#api/questions/questionBank";
+import { createRandom } from "./random.js";
 
 export const PICK_DATE = "2027-03-10";
-
-/** A seeded replacement for Math.random: the Park–Miller generator. */
-export function createRandom(seed = 20270310) {
-  const modulus = 2 ** 31 - 1;
-  let state = seed;
-  return () => {
-    state = (state * 48271) % modulus;
-    return state / modulus;
-  };
-}
 
 /** The PickerContext of a free couple with no choices or history, a year after pairing. */
 export function buildContext(overrides) {
