@@ -1,0 +1,126 @@
+// The fields come from the schemas that each route applies, so no optional or nested one escapes.
+import { DAY_MS } from "@twomorrow/rules";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { downloadArchive } from "../support/archive.js";
+import {
+  buildRequest,
+  listRoutes,
+  sendRequest,
+} from "../support/routeRequests.js";
+import { createCouple } from "../support/server.js";
+import { setUpSuiteServer } from "../support/suiteServer.js";
+import {
+  BOUNDARY_STRINGS,
+  BOUNDARY_VALUES,
+  expectNoServerError,
+} from "./support/boundaryValues.js";
+import {
+  findSchema,
+  listFieldPaths,
+  replaceField,
+} from "./support/routeSchemas.js";
+
+const PROPERTY_OPTIONS = {
+  examples: BOUNDARY_VALUES.map((value) => [value]),
+  numRuns: BOUNDARY_VALUES.length + 10,
+  endOnFailure: true,
+};
+// With the export, these reads compute with every stored value.
+const COMPUTED_PATHS = [
+  "/today",
+  "/ideas",
+  "/events/export",
+  "/film",
+  "/balances",
+];
+
+const server = setUpSuiteServer();
+
+function encodeCursor(values) {
+  return Buffer.from(JSON.stringify(values)).toString("base64url");
+}
+
+async function checkBodyFields(request, schema) {
+  for (const path of listFieldPaths(schema)) {
+    await fc.assert(
+      fc.asyncProperty(fc.jsonValue(), (value) =>
+        expectNoServerError({
+          ...request,
+          body: replaceField(request.body, path, value),
+        }),
+      ),
+      PROPERTY_OPTIONS,
+    );
+  }
+}
+
+async function checkQueryFields(request) {
+  const query = Object.fromEntries(new URLSearchParams(request.query));
+  const schema = await findSchema(request, query);
+  const names = Object.keys({ ...query, ...schema?.fields });
+  for (const name of new Set([...names, "cursor", "q"])) {
+    for (const value of BOUNDARY_STRINGS) {
+      await expectNoServerError({
+        ...request,
+        query: { ...query, [name]: value },
+      });
+    }
+  }
+}
+
+async function checkCursorFields(request) {
+  const buildPageRequest = (values) => ({
+    ...request,
+    query: { ...request.query, cursor: encodeCursor(values) },
+  });
+  const { fields } = await findSchema(buildPageRequest({}), {});
+  const validValues = Object.fromEntries(
+    Object.entries(fields).map(([name, field]) => [
+      name,
+      BOUNDARY_VALUES.find((value) => field.isValidSync(value)),
+    ]),
+  );
+
+  expect((await sendRequest(buildPageRequest(validValues))).status).toBe(200);
+  for (const name of Object.keys(fields)) {
+    for (const value of BOUNDARY_VALUES) {
+      await expectNoServerError(
+        buildPageRequest({ ...validValues, [name]: value }),
+      );
+    }
+  }
+}
+
+async function expectReadableTomorrow(user) {
+  server.clock.advanceBy(DAY_MS);
+  for (const path of COMPUTED_PATHS) {
+    expect((await user.request("GET", path)).status, path).toBe(200);
+  }
+  expect((await downloadArchive(user)).records.profile.id).toBe(user.id);
+}
+
+test.each(listRoutes())(
+  "no field of %s causes a server error",
+  async (route) => {
+    const couple = await createCouple(server);
+    const request = await buildRequest(route, couple, server);
+
+    if (request.body?.constructor === Object) {
+      // A valid request can use up its record, so a second one finds the schema.
+      const sample = await buildRequest(
+        route,
+        await createCouple(server),
+        server,
+      );
+      await checkBodyFields(request, await findSchema(sample, sample.body));
+      await expectReadableTomorrow(couple.sam);
+    } else if (request.method === "GET" || request.query) {
+      await checkQueryFields(request);
+      const { body } = await sendRequest(request);
+      if (body.nextCursor !== undefined) await checkCursorFields(request);
+    } else {
+      expect(await findSchema(request, {}), "body schema").toBeUndefined();
+    }
+  },
+);
