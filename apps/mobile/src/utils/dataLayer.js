@@ -88,7 +88,6 @@ export function createDataLayer({ services, session, onSessionEnd }) {
     outbox,
     drafts,
     deviceSettings,
-    realtime,
     start,
     stop,
     clearCaches: () => Promise.all([persistence.clear(), clearImageCaches()]),

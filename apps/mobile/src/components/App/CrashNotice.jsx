@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import HeartCrack from "lucide-react-native/icons/heart-crack";
+import Wrench from "lucide-react-native/icons/wrench";
 import { EmptyState } from "#components/ui/EmptyState";
 import { Screen } from "#components/ui/Screen";
 import { useIsOnline } from "#hooks/useIsOnline";
@@ -18,9 +18,9 @@ export function CrashNotice({ onRestart }) {
   return (
     <Screen className="grow justify-center">
       <EmptyState
-        icon={HeartCrack}
+        icon={Wrench}
         title="Something went wrong"
-        message="That was our fault. Everything you were writing is still here."
+        message="That was our fault. Your drafts are still here."
         actionLabel="Back to Twomorrow"
         onAction={handleRestart}
       />
