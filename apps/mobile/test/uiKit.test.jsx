@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
 import { DateField } from "#components/ui/DateField";
 import { Celebration } from "#components/ui/Celebration";
 import { QueryBoundary } from "#components/ui/QueryBoundary";
@@ -115,6 +116,26 @@ describe("confirmAction", () => {
       screen.getByText("Delete it?"),
     );
     pressButtons("Cancel");
+  });
+
+  test("opens no second modal above a sheet", async () => {
+    await renderWithApp(<Sheet visible title="Edit" onClose={jest.fn()} />);
+
+    requestConfirmation();
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+    pressButtons("Cancel");
+  });
+
+  test("is cancelled by the back button, which leaves its sheet open", async () => {
+    const onClose = jest.fn();
+    await renderWithApp(<Sheet visible title="Edit" onClose={onClose} />);
+    const result = requestConfirmation();
+
+    fireEvent(screen.getByLabelText("Edit"), "requestClose");
+
+    await expect(result).resolves.toBe(false);
+    expect(onClose).not.toHaveBeenCalled();
   });
 });
 

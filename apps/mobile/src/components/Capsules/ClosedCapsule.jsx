@@ -1,8 +1,8 @@
 import { countDaysBetween } from "@twomorrow/rules";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { View } from "react-native";
 import { AvatarBadge } from "#components/Avatar/AvatarBadge";
 import { CapsuleArt } from "#components/Capsules/CapsuleArt";
+import { BrandHeading } from "#components/ui/BrandHeading";
 import { Gradient } from "#components/ui/Gradient";
 import { Icon } from "#components/ui/Icon";
 import { ListRow } from "#components/ui/ListRow";
@@ -11,7 +11,6 @@ import { Text } from "#components/ui/Text";
 import { useCouple } from "#hooks/useCouple";
 import { useMe } from "#hooks/useMe";
 import { useLocalDate } from "#hooks/useNow";
-import { useTw } from "#hooks/useTw";
 import { getCapsuleStatus } from "#utils/capsules";
 import { formatCount, formatDate, formatWeekdayDate } from "#utils/format";
 
@@ -55,7 +54,6 @@ function TapRow({ name, avatar, hasTapped }) {
 }
 
 export function ClosedCapsule({ capsule }) {
-  const tw = useTw();
   const me = useMe();
   const { partner } = useCouple();
   const today = useLocalDate();
@@ -67,18 +65,7 @@ export function ClosedCapsule({ capsule }) {
     <>
       <Gradient className="items-center gap-7 rounded-card bg-brand px-4 pb-8 pt-10">
         <CapsuleArt />
-        <View style={tw("gap-1")}>
-          <Text
-            variant="title"
-            role="heading"
-            className="text-center text-on-brand"
-          >
-            {title}
-          </Text>
-          <Text variant="strong" className="text-center text-on-brand">
-            {message}
-          </Text>
-        </View>
+        <BrandHeading title={title} message={message} />
       </Gradient>
       {state === "ready" && (
         <RowGroup>

@@ -1,16 +1,17 @@
-import { Modal, ScrollView, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BrandHeading } from "#components/ui/BrandHeading";
 import { Button } from "#components/ui/Button";
 import { Confetti } from "#components/ui/Confetti";
 import { Gradient } from "#components/ui/Gradient";
 import { Reveal } from "#components/ui/Reveal";
-import { Text } from "#components/ui/Text";
+import { WindowLayer } from "#components/ui/WindowLayer";
 import { useTw } from "#hooks/useTw";
 import { playSuccessHaptic } from "#utils/haptics";
 import { useOverlayCount } from "#utils/overlays";
 
-export function Celebration({
-  visible,
+function CelebrationLayer({
   title,
   message,
   actionLabel = "Lovely",
@@ -19,18 +20,14 @@ export function Celebration({
 }) {
   const tw = useTw();
   const insets = useSafeAreaInsets();
-  // iOS cannot present this modal beside an open sheet or dialog, so it waits for them.
-  const overlayCount = useOverlayCount();
-  if (!visible || overlayCount > 0) return null;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    playSuccessHaptic();
+  }, []);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onShow={playSuccessHaptic}
-      onRequestClose={onClose}
-    >
+    <WindowLayer label={title} onRequestClose={onClose}>
       <Gradient
         className="flex-1 overflow-hidden bg-brand"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
@@ -40,25 +37,21 @@ export function Celebration({
           <Reveal spring className="items-center">
             {children}
           </Reveal>
-          <Reveal delay={150} className="gap-2">
-            <Text
-              variant="title"
-              role="heading"
-              className="text-center text-on-brand"
-            >
-              {title}
-            </Text>
-            {message && (
-              <Text variant="strong" className="text-center text-on-brand">
-                {message}
-              </Text>
-            )}
+          <Reveal delay={150}>
+            <BrandHeading title={title} message={message} />
           </Reveal>
         </ScrollView>
         <View style={tw("p-4")}>
           <Button label={actionLabel} variant="inverse" onPress={onClose} />
         </View>
       </Gradient>
-    </Modal>
+    </WindowLayer>
   );
+}
+
+/** Waits while a sheet or dialog is open, so that it never interrupts one. */
+export function Celebration({ visible, ...props }) {
+  const overlayCount = useOverlayCount();
+  if (!visible || overlayCount > 0) return null;
+  return <CelebrationLayer {...props} />;
 }

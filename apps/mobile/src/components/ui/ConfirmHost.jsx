@@ -1,6 +1,7 @@
 import { useEffect, useId } from "react";
 import { Button } from "#components/ui/Button";
-import { Dialog } from "#components/ui/Dialog";
+import { DialogCard } from "#components/ui/DialogCard";
+import { Overlay } from "#components/ui/Overlay";
 import { Text } from "#components/ui/Text";
 import {
   registerConfirmHost,
@@ -9,10 +10,10 @@ import {
 } from "#utils/confirm";
 
 /**
- * Renders the pending `confirmAction` request. iOS presents a modal only from the
- * topmost one, so every sheet mounts a host and the last one mounted renders.
+ * Renders the pending `confirmAction` request in `layer`. iOS shows only the topmost
+ * modal, so every sheet mounts a host and the last one mounted renders.
  */
-export function ConfirmHost() {
+export function ConfirmHost({ layer: Layer = Overlay }) {
   const hostId = useId();
   const request = useConfirmStore((state) =>
     state.hostIds.at(-1) === hostId ? state.request : null,
@@ -28,24 +29,21 @@ export function ConfirmHost() {
     destructive,
   } = request;
   return (
-    <Dialog
-      visible
-      hideCloseButton
-      title={title}
-      onClose={() => resolveConfirmation(false)}
-    >
-      {message && <Text className="mb-1 text-muted">{message}</Text>}
-      <Button
-        label={confirmLabel}
-        variant={destructive ? "danger" : "primary"}
-        onPress={() => resolveConfirmation(true)}
-      />
-      <Button
-        label={cancelLabel}
-        variant="ghost"
-        className="-mt-1"
-        onPress={() => resolveConfirmation(false)}
-      />
-    </Dialog>
+    <Layer label={title} onClose={() => resolveConfirmation(false)}>
+      <DialogCard title={title}>
+        {message && <Text className="mb-1 text-muted">{message}</Text>}
+        <Button
+          label={confirmLabel}
+          variant={destructive ? "danger" : "primary"}
+          onPress={() => resolveConfirmation(true)}
+        />
+        <Button
+          label={cancelLabel}
+          variant="ghost"
+          className="-mt-1"
+          onPress={() => resolveConfirmation(false)}
+        />
+      </DialogCard>
+    </Layer>
   );
 }

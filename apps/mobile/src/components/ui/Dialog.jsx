@@ -1,36 +1,11 @@
-import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DialogCard } from "#components/ui/DialogCard";
 import { Overlay } from "#components/ui/Overlay";
-import { OverlayHeader } from "#components/ui/OverlayHeader";
-import { Reveal } from "#components/ui/Reveal";
-import { useTw } from "#hooks/useTw";
 
-export function Dialog({ visible, onClose, title, hideCloseButton, children }) {
-  const tw = useTw();
-  const insets = useSafeAreaInsets();
+export function Dialog({ visible, ...props }) {
   if (!visible) return null;
   return (
-    <Overlay label={title} onClose={onClose}>
-      <View
-        style={[
-          tw("my-auto w-full max-w-96 shrink self-center px-3"),
-          { paddingTop: insets.top, paddingBottom: insets.bottom },
-        ]}
-      >
-        <Reveal className="shrink overflow-hidden rounded-card border border-line bg-surface">
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={tw("gap-3 p-4 pt-3")}
-          >
-            <OverlayHeader
-              title={title}
-              onClose={hideCloseButton ? undefined : onClose}
-            />
-            {children}
-          </ScrollView>
-        </Reveal>
-      </View>
+    <Overlay label={props.title} onClose={props.onClose}>
+      <DialogCard {...props} />
     </Overlay>
   );
 }

@@ -1,6 +1,8 @@
 import { useEffect } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { KeyboardAvoidingView, Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Scrim } from "#components/ui/Scrim";
+import { ScrollPaneContext } from "#components/ui/ScrollPane";
 import { useTw } from "#hooks/useTw";
 import { registerOverlay } from "#utils/overlays";
 
@@ -16,16 +18,13 @@ export function Overlay({ label, onClose, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={tw("flex-1 bg-scrim")}>
+      <GestureHandlerRootView style={tw("flex-1")}>
         <KeyboardAvoidingView behavior="padding" style={tw("flex-1")}>
-          <View style={tw("flex-1")} onAccessibilityEscape={onClose}>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              onPress={onClose}
-              style={tw("absolute -inset-1")}
-            />
-            {children}
+          <View style={tw("flex-1")}>
+            {/* A field in here must not scroll the screen beneath. */}
+            <ScrollPaneContext value={null}>
+              <Scrim onClose={onClose}>{children}</Scrim>
+            </ScrollPaneContext>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

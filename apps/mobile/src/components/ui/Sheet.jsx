@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ConfirmHost } from "#components/ui/ConfirmHost";
 import { Overlay } from "#components/ui/Overlay";
 import { OverlayHeader } from "#components/ui/OverlayHeader";
+import { Scrim } from "#components/ui/Scrim";
 import { useTw } from "#hooks/useTw";
+import { resolveConfirmation, useConfirmStore } from "#utils/confirm";
 
 // Keeps toasts visible above a full-height sheet.
 const TOP_MARGIN = 64;
@@ -25,10 +27,16 @@ function SheetHandle() {
   );
 }
 
-export function Sheet({ visible, onClose, title, footer, children }) {
+// A nested Modal would unmount together with the sheet's, and iOS would dismiss only one of them.
+function ConfirmLayer({ label, ...props }) {
+  return <Scrim role="dialog" aria-modal aria-label={label} {...props} />;
+}
+
+function OpenSheet({ onClose, title, footer, children }) {
   const tw = useTw();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
+  const isConfirming = useConfirmStore((state) => state.request !== null);
 
   // `onClose` may decline, for example to keep unsaved text; the sheet then returns.
   async function handleSwipeClose() {
@@ -36,9 +44,13 @@ export function Sheet({ visible, onClose, title, footer, children }) {
     sheet.current?.expand();
   }
 
-  if (!visible) return null;
+  function handleDismiss() {
+    if (isConfirming) resolveConfirmation(false);
+    else onClose();
+  }
+
   return (
-    <Overlay label={title} onClose={() => onClose()}>
+    <Overlay label={title} onClose={handleDismiss}>
       <BottomSheet
         ref={sheet}
         enablePanDownToClose
@@ -52,6 +64,7 @@ export function Sheet({ visible, onClose, title, footer, children }) {
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
+            aria-hidden={isConfirming}
             style={[
               tw("gap-3 px-4"),
               { paddingBottom: insets.bottom + BOTTOM_PADDING },
@@ -63,7 +76,11 @@ export function Sheet({ visible, onClose, title, footer, children }) {
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      <ConfirmHost />
+      <ConfirmHost layer={ConfirmLayer} />
     </Overlay>
   );
+}
+
+export function Sheet({ visible, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null;
 }
