@@ -3,11 +3,11 @@ import { CapsulesCard } from "#components/Capsules/CapsulesCard";
 import { QuizCard } from "#components/Quiz/QuizCard";
 import { RoundCard } from "#components/Rounds/RoundCard";
 import { Card } from "#components/ui/Card";
-import { ListRow } from "#components/ui/ListRow";
+import { RouteRow } from "#components/ui/RouteRow";
 import { Screen } from "#components/ui/Screen";
 import { useCurrentRound } from "#hooks/useRounds";
 
-export default function ConnectScreen({ navigation }) {
+export default function ConnectScreen() {
   const roundQuery = useCurrentRound();
   return (
     <Screen title="Connect" refreshing={roundQuery.isRefetching}>
@@ -15,11 +15,11 @@ export default function ConnectScreen({ navigation }) {
       <CapsulesCard />
       <QuizCard />
       <Card>
-        <ListRow
+        <RouteRow
+          route="Extras"
           icon={Sparkles}
           title="Extras"
           subtitle="Stickers, your film and the widget"
-          onPress={() => navigation.navigate("Extras")}
         />
       </Card>
     </Screen>

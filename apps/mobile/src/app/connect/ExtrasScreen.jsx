@@ -2,12 +2,12 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { FilmCard } from "#components/Film/FilmCard";
 import { StickerAlbum } from "#components/Stickers/StickerAlbum";
 import { Card } from "#components/ui/Card";
-import { ListRow } from "#components/ui/ListRow";
 import { QueryBoundary } from "#components/ui/QueryBoundary";
+import { RouteRow } from "#components/ui/RouteRow";
 import { Screen } from "#components/ui/Screen";
 import { useStickers } from "#hooks/useStickers";
 
-export default function ExtrasScreen({ navigation }) {
+export default function ExtrasScreen() {
   const stickerQuery = useStickers();
   return (
     <Screen title="Extras" back refreshing={stickerQuery.isRefetching}>
@@ -16,11 +16,11 @@ export default function ExtrasScreen({ navigation }) {
       </QueryBoundary>
       <FilmCard />
       <Card>
-        <ListRow
+        <RouteRow
+          route="WidgetGuide"
           icon={LayoutGrid}
-          title="Home screen widget"
+          title="Home-screen widget"
           subtitle="Send “thinking of you” in one tap"
-          onPress={() => navigation.navigate("WidgetGuide")}
         />
       </Card>
     </Screen>

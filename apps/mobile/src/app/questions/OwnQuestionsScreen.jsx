@@ -12,7 +12,11 @@ export default function OwnQuestionsScreen() {
       <NewQuestionCard />
       {questions.length > 0 && <QueuedQuestions questions={questions} />}
       {!query.data && (
-        <QueryFallback query={query} skeleton={<SkeletonCards count={1} />} />
+        <QueryFallback
+          compact
+          query={query}
+          skeleton={<SkeletonCards count={1} />}
+        />
       )}
     </Screen>
   );

@@ -8,10 +8,10 @@ import { QuestionSettingsSection } from "#components/QuestionSettings/QuestionSe
 import {
   DeleteAccountRow,
   PrivacyRow,
-  RouteRow,
   SignOutRow,
 } from "#components/Settings/AccountRows";
 import { ProfileCard } from "#components/Settings/ProfileCard";
+import { RouteRow } from "#components/ui/RouteRow";
 import { RowGroup } from "#components/ui/RowGroup";
 import { Screen } from "#components/ui/Screen";
 import { Text } from "#components/ui/Text";

@@ -1,17 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
+import Feather from "lucide-react-native/icons/feather";
 import Settings from "lucide-react-native/icons/settings";
 import { DailyPhotoSection } from "#components/DailyPhoto/DailyPhotoSection";
 import { NudgeButton } from "#components/Nudge/NudgeButton";
 import { QuestionCard } from "#components/QuestionCard/QuestionCard";
 import { ReminderPrimer } from "#components/Reminder/ReminderPrimer";
-import { AskYourOwnCard } from "#components/Today/AskYourOwnCard";
 import { CoupleHeader } from "#components/Today/CoupleHeader";
 import { MoodCheckIn } from "#components/Today/MoodCheckIn";
 import { SecretCard } from "#components/Today/SecretCard";
 import { TodaySkeleton } from "#components/Today/TodaySkeleton";
 import { YesterdayCard } from "#components/Today/YesterdayCard";
+import { Card } from "#components/ui/Card";
 import { IconButton } from "#components/ui/IconButton";
 import { QueryBoundary } from "#components/ui/QueryBoundary";
+import { RouteRow } from "#components/ui/RouteRow";
 import { Screen } from "#components/ui/Screen";
 import { useToday } from "#hooks/useToday";
 
@@ -48,7 +50,14 @@ export default function TodayScreen() {
             <DailyPhotoSection today={today} />
             <SecretCard title="Today’s secret" text={today.secretText} />
             <ReminderPrimer />
-            <AskYourOwnCard />
+            <Card>
+              <RouteRow
+                route="OwnQuestions"
+                icon={Feather}
+                title="Ask your own"
+                subtitle="A surprise for a coming day"
+              />
+            </Card>
           </>
         )}
       </QueryBoundary>

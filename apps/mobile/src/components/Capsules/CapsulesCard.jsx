@@ -3,6 +3,7 @@ import { CapsuleRow } from "#components/Capsules/CapsuleRow";
 import { SealCapsuleButton } from "#components/Capsules/SealCapsuleButton";
 import { Card } from "#components/ui/Card";
 import { Chip } from "#components/ui/Chip";
+import { QueryFallback } from "#components/ui/QueryFallback";
 import { Section } from "#components/ui/Section";
 import { Skeleton } from "#components/ui/Skeleton";
 import { Text } from "#components/ui/Text";
@@ -16,10 +17,14 @@ export function CapsulesCard() {
   const navigation = useNavigation();
   const today = useLocalDate();
   const { query, capsules } = useWaitingCapsules();
-  const placeholder = query.isLoading ? (
-    <Skeleton className="h-11" />
-  ) : (
+  const placeholder = query.data ? (
     <Text className="text-muted">{CAPSULE_INTRODUCTION}</Text>
+  ) : (
+    <QueryFallback
+      compact
+      query={query}
+      skeleton={<Skeleton className="h-11" />}
+    />
   );
   return (
     <Card>

@@ -2,7 +2,7 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { AppLockRow } from "#components/DeviceSettings/AppLockRow";
 import { NotificationSettings } from "#components/DeviceSettings/NotificationSettings";
-import { RouteRow } from "#components/Settings/AccountRows";
+import { RouteRow } from "#components/ui/RouteRow";
 import { RowGroup } from "#components/ui/RowGroup";
 import { useCouple } from "#hooks/useCouple";
 

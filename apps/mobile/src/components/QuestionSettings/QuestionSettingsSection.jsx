@@ -1,7 +1,7 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
 import { MoodOptInRow } from "#components/QuestionSettings/MoodOptInRow";
-import { RouteRow } from "#components/Settings/AccountRows";
+import { RouteRow } from "#components/ui/RouteRow";
 import { RowGroup } from "#components/ui/RowGroup";
 
 export function QuestionSettingsSection() {

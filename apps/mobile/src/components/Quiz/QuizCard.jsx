@@ -1,7 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import Radar from "lucide-react-native/icons/radar";
 import { Card } from "#components/ui/Card";
-import { ListRow } from "#components/ui/ListRow";
+import { RouteRow } from "#components/ui/RouteRow";
 import { useCouple } from "#hooks/useCouple";
 import { useLocalDate } from "#hooks/useNow";
 import { useQuiz } from "#hooks/useQuiz";
@@ -21,17 +20,16 @@ function describeProgress(quiz, partnerName, today) {
 }
 
 export function QuizCard() {
-  const navigation = useNavigation();
   const { partner } = useCouple();
   const today = useLocalDate();
   const { data: quiz } = useQuiz();
   return (
     <Card>
-      <ListRow
+      <RouteRow
+        route="Quiz"
         icon={Radar}
         title="Your quiz"
         subtitle={describeProgress(quiz, partner.name, today)}
-        onPress={() => navigation.navigate("Quiz")}
       />
     </Card>
   );

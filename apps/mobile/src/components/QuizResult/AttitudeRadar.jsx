@@ -120,36 +120,33 @@ export function AttitudeRadar({ traits }) {
       aria-label="A map of your attitudes. Each one is described below."
       style={tw("gap-2")}
     >
-      <View
-        style={[
-          tw("w-full max-w-96 self-center"),
-          { aspectRatio: WIDTH / HEIGHT },
-        ]}
-      >
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}
-        >
-          {RING_SCORES.map((score) => (
-            <Polygon
-              key={score}
-              points={formatPoints(listPoints(traits.map(() => score)))}
-              fill="none"
-              stroke={colors.line}
-            />
-          ))}
-          {traits.map(({ id, label }, index) => (
-            <Axis key={id} label={label} turn={index / traits.length} />
-          ))}
-          {members.map(({ key }) => (
-            <Series
-              key={key}
-              memberKey={key}
-              points={listPoints(traits.map(({ scores }) => scores[key]))}
-            />
-          ))}
-        </Svg>
+      <View style={tw("w-full max-w-96 self-center")}>
+        <View style={[tw("w-full"), { aspectRatio: WIDTH / HEIGHT }]}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}
+          >
+            {RING_SCORES.map((score) => (
+              <Polygon
+                key={score}
+                points={formatPoints(listPoints(traits.map(() => score)))}
+                fill="none"
+                stroke={colors.line}
+              />
+            ))}
+            {traits.map(({ id, label }, index) => (
+              <Axis key={id} label={label} turn={index / traits.length} />
+            ))}
+            {members.map(({ key }) => (
+              <Series
+                key={key}
+                memberKey={key}
+                points={listPoints(traits.map(({ scores }) => scores[key]))}
+              />
+            ))}
+          </Svg>
+        </View>
       </View>
       <View style={tw("flex-row flex-wrap justify-center gap-x-5")}>
         {members.map((member) => (

@@ -1,10 +1,10 @@
 import { QuizDisclaimer } from "#components/Quiz/QuizDisclaimer";
-import { AdviceList } from "#components/QuizResult/AdviceList";
 import { AttitudeRadar } from "#components/QuizResult/AttitudeRadar";
 import { ResultSummary } from "#components/QuizResult/ResultSummary";
 import { ScoreTable } from "#components/QuizResult/ScoreTable";
 import { TraitScale } from "#components/QuizResult/TraitScale";
 import { Card } from "#components/ui/Card";
+import { NumberedList } from "#components/ui/NumberedList";
 import { RowGroup } from "#components/ui/RowGroup";
 import { Section } from "#components/ui/Section";
 import { formatDate } from "#utils/format";
@@ -29,7 +29,7 @@ export function QuizResult({ result }) {
       )}
       <Card>
         <Section title="Things to try">
-          <AdviceList advice={result.advice} />
+          <NumberedList items={result.advice} />
         </Section>
       </Card>
       <RowGroup title="A closer look">

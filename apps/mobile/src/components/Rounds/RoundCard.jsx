@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import History from "lucide-react-native/icons/history";
-import { View } from "react-native";
 import { OpenRound } from "#components/Rounds/OpenRound";
 import { RoundReveal } from "#components/Rounds/RoundReveal";
 import { Card } from "#components/ui/Card";
@@ -10,16 +9,14 @@ import { Reveal } from "#components/ui/Reveal";
 import { Section } from "#components/ui/Section";
 import { Skeleton } from "#components/ui/Skeleton";
 import { Text } from "#components/ui/Text";
-import { useTw } from "#hooks/useTw";
 
 function RoundSkeleton() {
-  const tw = useTw();
   return (
-    <View style={tw("gap-3")}>
+    <>
       <Skeleton className="h-14" />
       <Skeleton className="h-13" />
       <Skeleton className="h-9 w-2/3" />
-    </View>
+    </>
   );
 }
 
@@ -40,7 +37,7 @@ export function RoundCard({ query }) {
           />
         }
       >
-        <QueryBoundary query={query} skeleton={<RoundSkeleton />}>
+        <QueryBoundary compact query={query} skeleton={<RoundSkeleton />}>
           {(round) => (
             <Reveal key={round.id} className="gap-3">
               <Text variant="heading">…{round.prompt}</Text>

@@ -1,14 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import LogOut from "lucide-react-native/icons/log-out";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { ListRow } from "#components/ui/ListRow";
+import { RouteRow } from "#components/ui/RouteRow";
 import { useConfirmedSignOut } from "#hooks/useConfirmedSignOut";
-
-export function RouteRow({ route, ...rowProps }) {
-  const navigation = useNavigation();
-  return <ListRow onPress={() => navigation.navigate(route)} {...rowProps} />;
-}
 
 export function PrivacyRow() {
   return (

@@ -1,6 +1,6 @@
 import { AvatarBadge } from "#components/Avatar/AvatarBadge";
-import { RouteRow } from "#components/Settings/AccountRows";
 import { Card } from "#components/ui/Card";
+import { RouteRow } from "#components/ui/RouteRow";
 import { useMe } from "#hooks/useMe";
 
 export function ProfileCard() {

@@ -14,27 +14,30 @@ export function StickerArt({ sticker, className }) {
     : buildUnearnedPalette(colors);
   const { art, ribbon } = STICKER_DESIGNS[sticker.code];
   return (
-    <View aria-hidden style={tw("aspect-square w-full", className)}>
-      <Svg width="100%" height="100%" viewBox="-61 -61 122 122">
-        <G transform={`rotate(${art.angle})`} strokeLinejoin="round">
-          <Path
-            d={art.outline}
-            fill="none"
-            stroke={palette.edge}
-            strokeWidth={11}
-            transform="translate(0 1)"
-          />
-          <Path
-            d={art.outline}
-            fill="none"
-            stroke={palette.paper}
-            strokeWidth={8}
-          />
-          <Path d={art.outline} fill={palette[art.background]} />
-          <art.Scene palette={palette} />
-          <Ribbon palette={palette} {...ribbon} />
-        </G>
-      </Svg>
+    // Yoga applies aspectRatio before maxWidth, so each has its own view.
+    <View aria-hidden style={tw("w-full", className)}>
+      <View style={tw("aspect-square w-full")}>
+        <Svg width="100%" height="100%" viewBox="-61 -61 122 122">
+          <G transform={`rotate(${art.angle})`} strokeLinejoin="round">
+            <Path
+              d={art.outline}
+              fill="none"
+              stroke={palette.edge}
+              strokeWidth={11}
+              transform="translate(0 1)"
+            />
+            <Path
+              d={art.outline}
+              fill="none"
+              stroke={palette.paper}
+              strokeWidth={8}
+            />
+            <Path d={art.outline} fill={palette[art.background]} />
+            <art.Scene palette={palette} />
+            <Ribbon palette={palette} {...ribbon} />
+          </G>
+        </Svg>
+      </View>
     </View>
   );
 }

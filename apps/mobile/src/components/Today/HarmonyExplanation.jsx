@@ -81,6 +81,7 @@ export function HarmonyExplanation() {
   return (
     <>
       <QueryBoundary
+        compact
         query={useHarmony()}
         skeleton={<Skeleton className="h-72 rounded-button" />}
       >

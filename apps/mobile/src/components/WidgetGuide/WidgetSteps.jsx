@@ -1,7 +1,8 @@
-import { Platform, View } from "react-native";
-import { RowGroup } from "#components/ui/RowGroup";
+import { Platform } from "react-native";
+import { Card } from "#components/ui/Card";
+import { NumberedList } from "#components/ui/NumberedList";
+import { Section } from "#components/ui/Section";
 import { Text } from "#components/ui/Text";
-import { useTw } from "#hooks/useTw";
 
 const STEPS = Platform.select({
   android: [
@@ -17,24 +18,17 @@ const STEPS = Platform.select({
 });
 
 export function WidgetSteps() {
-  const tw = useTw();
   return (
-    <RowGroup
-      title="Add it in three steps"
-      note="The widget shows your avatars and nothing else: no names, answers or photos."
-    >
-      {STEPS.map((step, index) => (
-        <View key={step} style={tw("flex-row items-center gap-3")}>
-          <View
-            style={tw(
-              "min-h-9 min-w-9 items-center justify-center rounded-full bg-soft",
-            )}
-          >
-            <Text className="font-black text-accent">{index + 1}</Text>
-          </View>
-          <Text className="flex-1">{step}</Text>
-        </View>
-      ))}
-    </RowGroup>
+    <>
+      <Card>
+        <Section title="Add it in three steps">
+          <NumberedList items={STEPS} />
+        </Section>
+      </Card>
+      <Text variant="caption" className="px-1">
+        The widget shows your avatars and nothing else: no names, answers or
+        photos.
+      </Text>
+    </>
   );
 }

@@ -1,10 +1,9 @@
 import { getEarlierDate, getLaterDate } from "@twomorrow/rules";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useState } from "react";
-import { Dialog } from "#components/ui/Dialog";
-import { Field } from "#components/ui/Field";
-import { FieldButton } from "#components/ui/FieldButton";
 import { MonthCalendar } from "#components/ui/MonthCalendar";
+import { PickerField } from "#components/ui/PickerField";
+import { useIsNarrow } from "#hooks/useIsNarrow";
 import { useLocalDate } from "#hooks/useNow";
 import { formatDate } from "#utils/format";
 
@@ -43,35 +42,29 @@ export function DateField({
   placeholder = "Choose a date",
   ...fieldProps
 }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { label, error } = fieldProps;
-
-  function selectDate(date) {
-    setIsOpen(false);
-    onChange(date);
-  }
-
+  // Seven 44-point days need all but the last few points of a narrow screen.
+  const isNarrow = useIsNarrow();
   return (
-    <Field {...fieldProps}>
-      <FieldButton
-        label={label}
-        text={value && formatDate(value)}
-        placeholder={placeholder}
-        icon={CalendarDays}
-        invalid={Boolean(error)}
-        onPress={() => setIsOpen(true)}
-        onClear={clearable ? () => onChange(null) : undefined}
-      />
-      <Dialog visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
+    <PickerField
+      text={value && formatDate(value)}
+      placeholder={placeholder}
+      icon={CalendarDays}
+      onChange={onChange}
+      onClear={clearable ? () => onChange(null) : undefined}
+      dialogClassName={isNarrow && "px-1"}
+      {...fieldProps}
+    >
+      {(selectDate) => (
         <DatePicker
           value={value}
           initialDate={initialDate}
           min={min}
           max={max}
           startWithYear={startWithYear && !value}
+          gridClassName={isNarrow && "-mx-4"}
           onSelect={selectDate}
         />
-      </Dialog>
-    </Field>
+      )}
+    </PickerField>
   );
 }

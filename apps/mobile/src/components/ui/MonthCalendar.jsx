@@ -19,6 +19,7 @@ export function MonthCalendar({
   renderDay,
   startWithYear = false,
   className,
+  gridClassName,
 }) {
   const tw = useTw();
   const [isPickingMonth, setIsPickingMonth] = useState(startWithYear);
@@ -53,7 +54,11 @@ export function MonthCalendar({
       {isPickingMonth ? (
         <MonthPicker month={month} min={min} max={max} onSelect={selectMonth} />
       ) : (
-        <MonthGrid month={month} renderDay={renderDay ?? renderDefaultDay} />
+        <MonthGrid
+          className={gridClassName}
+          month={month}
+          renderDay={renderDay ?? renderDefaultDay}
+        />
       )}
     </View>
   );

@@ -35,7 +35,7 @@ function WeekdayRow() {
   );
 }
 
-export function MonthGrid({ month, renderDay }) {
+export function MonthGrid({ month, renderDay, className }) {
   const tw = useTw();
   return (
     <RenderDayContext value={renderDay}>
@@ -47,7 +47,7 @@ export function MonthGrid({ month, renderDay }) {
         customHeader={WeekdayRow}
         dayComponent={DayCell}
         theme={CALENDAR_THEME}
-        style={tw("pl-0 pr-0")}
+        style={tw("pl-0 pr-0", className)}
       />
     </RenderDayContext>
   );

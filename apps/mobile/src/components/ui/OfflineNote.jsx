@@ -18,7 +18,7 @@ export function OfflineNote() {
     >
       <Icon icon={CloudOff} color="muted" size={16} />
       <Text variant="caption" className="flex-1">
-        You’re offline. We’ll catch up when you’re back.
+        You’re offline. We’ll catch up later.
       </Text>
     </View>
   );

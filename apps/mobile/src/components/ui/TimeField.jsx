@@ -3,9 +3,7 @@ import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "#components/ui/Button";
-import { Dialog } from "#components/ui/Dialog";
-import { Field } from "#components/ui/Field";
-import { FieldButton } from "#components/ui/FieldButton";
+import { PickerField } from "#components/ui/PickerField";
 import { Text } from "#components/ui/Text";
 import { useThemeColors } from "#hooks/useThemeColors";
 import { useTw } from "#hooks/useTw";
@@ -66,28 +64,17 @@ function TimePicker({ initialTime, onSelect }) {
   );
 }
 
-export function TimeField({ value, onChange, ...fieldProps }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { label, error } = fieldProps;
-
-  function selectTime(time) {
-    setIsOpen(false);
-    onChange(time);
-  }
-
+export function TimeField({ value, ...fieldProps }) {
   return (
-    <Field {...fieldProps}>
-      <FieldButton
-        label={label}
-        text={value}
-        placeholder="Choose a time"
-        icon={Clock}
-        invalid={Boolean(error)}
-        onPress={() => setIsOpen(true)}
-      />
-      <Dialog visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
+    <PickerField
+      text={value}
+      placeholder="Choose a time"
+      icon={Clock}
+      {...fieldProps}
+    >
+      {(selectTime) => (
         <TimePicker initialTime={value || DEFAULT_TIME} onSelect={selectTime} />
-      </Dialog>
-    </Field>
+      )}
+    </PickerField>
   );
 }

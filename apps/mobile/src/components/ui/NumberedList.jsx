@@ -2,9 +2,9 @@ import { View } from "react-native";
 import { Text } from "#components/ui/Text";
 import { useTw } from "#hooks/useTw";
 
-export function AdviceList({ advice }) {
+export function NumberedList({ items }) {
   const tw = useTw();
-  return advice.map((text, index) => (
+  return items.map((text, index) => (
     <View key={text} style={tw("flex-row items-start gap-3")}>
       <View
         aria-hidden
