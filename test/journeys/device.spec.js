@@ -1,15 +1,10 @@
 import { HOUR_MS } from "@twomorrow/rules";
-<<<<<<< Updated upstream
 import {
   checkScreen,
   expect,
   pressButton,
   test,
 } from "@twomorrow/test/journey";
-=======
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
-import { pressButton } from "@twomorrow/test/onboarding";
->>>>>>> Stashed changes
 import { answerToday, createCouple } from "@twomorrow/test/server";
 
 test("acceptance 12: one partner's subscription unlocks a premium question for the other", async ({
@@ -81,26 +76,15 @@ test("the reminder, widget and app lock are set up", async ({
   const { page } = phone;
   await page.getByText("Remind me").scrollIntoViewIfNeeded();
   await checkScreen(page, "reminder-primer");
-<<<<<<< Updated upstream
   await pressButton(phone.page, "Remind me");
-=======
-  await pressButton(page, "Remind me");
->>>>>>> Stashed changes
   await expect
     .poll(() => couple.alex.get("/me"))
     .toMatchObject({ reminderTime: "20:00", pushToken: expect.any(String) });
 
-<<<<<<< Updated upstream
   await pressButton(phone.page, "Settings");
   await pressButton(phone.page, "Home-screen widget");
   await checkScreen(page, "widget-guide");
   await pressButton(phone.page, "Back");
-=======
-  await pressButton(page, "Settings");
-  await pressButton(page, "Home-screen widget");
-  await checkScreen(page, "widget-guide");
-  await pressButton(page, "Back");
->>>>>>> Stashed changes
 
   page.once("dialog", (dialog) => dialog.accept());
   await page.getByRole("switch", { name: "App lock" }).click();
@@ -110,11 +94,7 @@ test("the reminder, widget and app lock are set up", async ({
   await checkScreen(page, "app-lock");
 
   page.once("dialog", (dialog) => dialog.accept());
-<<<<<<< Updated upstream
   await pressButton(phone.page, "Unlock");
-=======
-  await pressButton(page, "Unlock");
->>>>>>> Stashed changes
   await expect(
     page.getByText("Today’s question", { exact: true }),
   ).toBeVisible();
