@@ -1,3 +1,4 @@
+const { withGradleProperties } = require("expo/config-plugins");
 const { version } = require("./package.json");
 const { colorSchemes } = require("./tailwind.config.js");
 
@@ -100,6 +101,18 @@ const widgetPlugins = [
   ],
 ];
 
+// At Android's default of 6 MB, a long time offline could fill the store that holds the outbox.
+function withLargerAsyncStorage(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    const key = "AsyncStorage_db_size_in_MB";
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((item) => item.key !== key),
+      { type: "property", key, value: "64" },
+    ];
+    return gradleConfig;
+  });
+}
+
 module.exports = {
   name: "Twomorrow",
   slug: "twomorrow",
@@ -140,7 +153,10 @@ module.exports = {
         color: colorSchemes.light.brand,
       },
     ],
+    // The app is in English. Mirroring would move the markers of the route drawing off the map.
+    ["expo-localization", { supportsRTL: false }],
     "expo-background-task",
+    withLargerAsyncStorage,
     ...permissionPlugins,
     ...widgetPlugins,
   ],

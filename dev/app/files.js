@@ -19,8 +19,8 @@ function sendBlob(blob, { url, headers, onProgress, signal }) {
 }
 
 /** Keeps files in the Cache API, so that they survive a reload, and shows them through object URLs. */
-export async function createFiles() {
-  const cache = await caches.open("twomorrow-files");
+export async function createFiles(phoneName) {
+  const cache = await caches.open(`${phoneName}/files`);
   const storedFiles = new Map();
 
   function registerBlob(name, blob) {
@@ -38,12 +38,6 @@ export async function createFiles() {
     await cache.delete(URL_PREFIX + name);
   }
 
-  async function removeAll(userId) {
-    for (const name of storedFiles.keys()) {
-      if (name.startsWith(userId)) await remove({ name });
-    }
-  }
-
   for (const request of await cache.keys()) {
     const response = await cache.match(request);
     registerBlob(request.url.split(URL_PREFIX)[1], await response.blob());
@@ -52,7 +46,8 @@ export async function createFiles() {
   return {
     store,
     remove,
-    removeAll,
+    removeTemporary: async (uri) => URL.revokeObjectURL(uri),
+    listNames: async () => [...storedFiles.keys()],
     upload: async ({ name }, request) =>
       sendBlob(storedFiles.get(name).blob, request),
     getUri: ({ name }) => storedFiles.get(name)?.uri,

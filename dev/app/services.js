@@ -1,14 +1,20 @@
 import { appLock } from "./appLock.js";
-import { calendarServices } from "./calendarServices.js";
+import { calendarFiles } from "./calendarFiles.js";
+import { captureView } from "./captureView.js";
 import { createClock } from "./clock.js";
-import { createMediaServices } from "./mediaServices.js";
+import { createFiles } from "./files.js";
+import { gallery } from "./gallery.js";
+import { images } from "./images.js";
+import { location } from "./location.js";
+import { MapFrame } from "./MapFrame.jsx";
 import { network } from "./network.js";
+import { permissions } from "./permissions.js";
+import { picker } from "./picker.js";
 import { createPush } from "./push.js";
 import { sharing } from "./sharing.js";
 import { createStorage } from "./storage.js";
 import { createSubscription } from "./subscription.js";
 import { signInOnce } from "./testLogin.js";
-import { tripServices } from "./tripServices.js";
 import { widget } from "./widget.js";
 
 /**
@@ -43,8 +49,14 @@ export async function createServices(searchParams) {
     widget,
     appLock,
     crashReports: { reportError: (error) => console.error(error) },
-    ...(await createMediaServices()),
-    ...tripServices,
-    ...calendarServices,
+    files: await createFiles(phoneName),
+    gallery,
+    images,
+    permissions,
+    picker,
+    location,
+    captureView,
+    MapFrame,
+    calendarFiles,
   };
 }

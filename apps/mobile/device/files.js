@@ -7,11 +7,15 @@ function getFile({ name }) {
   return new File(directory, name);
 }
 
+// Anything outside the cache is the photo library's original.
+function isTemporary(uri) {
+  return uri.startsWith(Paths.cache.uri);
+}
+
 async function store(uri, name) {
   directory.create({ idempotent: true });
   const source = new File(uri);
-  // Anything outside the cache is the photo library's original.
-  if (uri.startsWith(Paths.cache.uri)) await source.move(getFile({ name }));
+  if (isTemporary(uri)) await source.move(getFile({ name }));
   else await source.copy(getFile({ name }));
 }
 
@@ -29,18 +33,20 @@ async function remove(file) {
   if (getFile(file).exists) getFile(file).delete();
 }
 
-async function removeAll(userId) {
-  if (!directory.exists) return;
-  directory
-    .list()
-    .filter(({ name }) => name.startsWith(userId))
-    .forEach((file) => file.delete());
+async function removeTemporary(uri) {
+  const file = new File(uri);
+  if (isTemporary(uri) && file.exists) file.delete();
+}
+
+async function listNames() {
+  return directory.exists ? directory.list().map(({ name }) => name) : [];
 }
 
 export const files = {
   store,
   upload,
   remove,
-  removeAll,
+  removeTemporary,
+  listNames,
   getUri: (file) => getFile(file).uri,
 };

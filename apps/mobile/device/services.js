@@ -1,16 +1,22 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { openSettings } from "expo-linking";
 import { appLock } from "./appLock";
-import { calendarServices } from "./calendarServices";
+import { calendarFiles } from "./calendarFiles";
+import { captureView } from "./captureView";
 import { clock } from "./clock";
 import { config } from "./config";
 import { startCrashReports } from "./crashReports";
-import { mediaServices } from "./mediaServices";
+import { files } from "./files";
+import { gallery } from "./gallery";
+import { images } from "./images";
+import { location } from "./location";
+import { MapFrame } from "./MapFrame.jsx";
 import { network } from "./network";
+import { permissions } from "./permissions";
+import { picker } from "./picker";
 import { push } from "./push";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
-import { tripServices } from "./tripServices";
 import { widget } from "./widget";
 
 export const services = {
@@ -26,7 +32,13 @@ export const services = {
   widget,
   appLock,
   crashReports: startCrashReports(config.sentryDsn),
-  ...mediaServices,
-  ...tripServices,
-  ...calendarServices,
+  files,
+  gallery,
+  images,
+  permissions,
+  picker,
+  location,
+  captureView,
+  MapFrame,
+  calendarFiles,
 };

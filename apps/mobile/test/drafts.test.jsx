@@ -51,6 +51,14 @@ test("a draft does not restore outdated values of unedited fields", async () => 
   expect(screen.getByText("Tags: new")).toBeOnTheScreen();
 });
 
+test("a draft that cannot be stored is reported once", async () => {
+  const { services } = await renderEditedNote();
+  services.storage.setItem = () => Promise.reject(new Error("Disk full"));
+  fireEvent.changeText(screen.getByLabelText("Text"), "A whole");
+  fireEvent.changeText(screen.getByLabelText("Text"), "A whole thought");
+  expect(await screen.findAllByText(/couldn’t save this/)).toHaveLength(1);
+});
+
 test("a cleared draft is not restored", async () => {
   const { restart } = await renderEditedNote();
   fireEvent.press(screen.getByRole("button", { name: "Discard" }));

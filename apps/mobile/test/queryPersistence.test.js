@@ -69,3 +69,12 @@ test("an oversized cache keeps Today and the most recent reads", async () => {
   expect(cache.getQueryData(["memories", 100])).toBeDefined();
   expect(cache.getQueryData(["memories", 2])).toBeUndefined();
 });
+
+test("a write that was scheduled before a sign-out is not stored after it", async () => {
+  const phone = await startDataLayer();
+  phone.queryClient.setQueryData(["today"], { streak: 3 });
+  phone.stop();
+  await phone.clearCaches();
+  await advanceTime(10_000);
+  expect(await phone.services.storage.getAllKeys()).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { Button } from "#components/ui/Button";
 import { Text } from "#components/ui/Text";
@@ -9,6 +9,7 @@ import { useDraft } from "#hooks/useDraft";
 import { useMe } from "#hooks/useMe";
 import { useSignOut } from "#hooks/useSignOut";
 import { useToday } from "#hooks/useToday";
+import { confirmAction } from "#utils/confirm";
 import { readSession } from "#utils/storedSession";
 import { createErrorResponse, NO_RESPONSE } from "./support/apiStub";
 import { setAppState } from "./support/appState";
@@ -51,7 +52,6 @@ async function renderWithDraft(todayFields) {
     routes: {
       "GET /today": { question: { text: "Our question" }, ...todayFields },
     },
-    services: { files: { removeAll: jest.fn() } },
   });
   await screen.findByText("Our question");
   fireEvent.changeText(screen.getByLabelText("Answer"), "My draft");
@@ -107,6 +107,16 @@ test("a 403 keeps the session and clears the couple's caches and the widget", as
   expect(app.services.widget.clear).toHaveBeenCalled();
 });
 
+test("a 401 closes a dialog that shows the couple's content", async () => {
+  const app = await renderWithDraft();
+  await act(async () => {
+    confirmAction({ title: "Sam owes you €30.00", confirmLabel: "Settled" });
+  });
+  await app.respondToToday(createErrorResponse(401));
+  await screen.findByText("Signed out");
+  expect(screen.queryByText("Sam owes you €30.00")).toBeNull();
+});
+
 test("a draft is back after its author signs in again", async () => {
   await signOutAndIn(await renderWithDraft(), ME);
   expect(screen.getByLabelText("Answer")).toHaveDisplayValue("My draft");
@@ -119,9 +129,11 @@ test("a draft is hidden from another account", async () => {
 
 test("forgetting a deleted account leaves nothing on the phone", async () => {
   const { services, readStorage } = await renderWithDraft();
+  const name = `${ME.id}.photo.jpg`;
+  services.files.listNames.mockResolvedValue([name]);
   fireEvent.press(screen.getByRole("button", { name: "Forget account" }));
   await waitFor(() =>
-    expect(services.files.removeAll).toHaveBeenCalledWith(ME.id),
+    expect(services.files.remove).toHaveBeenCalledWith({ name }),
   );
   expect(await readStorage()).toBe("");
 });

@@ -1,17 +1,13 @@
 import { MINUTE_MS } from "@twomorrow/rules";
-import { useCallback, useRef, useState } from "react";
-import { AppState } from "react-native";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useDeviceSetting } from "#hooks/useDeviceSetting";
 import { useListener } from "#hooks/useListener";
 import { useServices } from "#hooks/useServices";
+import { subscribeToAppState } from "#utils/appState";
+import { registerOverlay } from "#utils/overlays";
 
 // Android's photo picker and share sheet also put the app in the background.
 const GRACE_PERIOD_MS = MINUTE_MS;
-
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
 
 export function useAppLockSetting() {
   return useDeviceSetting("isAppLockEnabled", false);
@@ -35,6 +31,9 @@ export function useAppLock() {
     backgroundedAtRef.current = null;
     if (isEnabled && elapsedMs >= GRACE_PERIOD_MS) setIsLocked(true);
   });
+
+  // Celebrations wait for overlays. Otherwise one would be presented above the lock.
+  useEffect(() => (isLocked ? registerOverlay() : undefined), [isLocked]);
 
   const unlock = useCallback(async () => {
     if (!(await appLock.authenticate())) return;

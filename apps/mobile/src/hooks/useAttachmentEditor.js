@@ -4,7 +4,7 @@ import {
 } from "@twomorrow/rules";
 import { useState } from "react";
 import { useMediaPicker } from "#hooks/useMediaPicker";
-import { useServices } from "#hooks/useServices";
+import { useReleaseFile } from "#hooks/useReleaseFile";
 import { createId } from "#utils/createId";
 import {
   addAttachments,
@@ -17,7 +17,7 @@ const OVER_LIMIT_MESSAGE = `${ATTACHMENT_LIMIT_MESSAGE} The rest weren’t added
 
 /** Picks, orders and removes the attachments of a `useMemoryEditor` draft. */
 export function useAttachmentEditor({ preview, edits, setEdits }) {
-  const services = useServices();
+  const releaseFile = useReleaseFile();
   const { pickMedia, progress } = useMediaPicker();
   const [messages, setMessages] = useState([]);
   const currentIds = preview.attachments.map(({ id }) => id);
@@ -34,7 +34,7 @@ export function useAttachmentEditor({ preview, edits, setEdits }) {
     const added = edits.addedAttachments.find((other) => other.id === id);
     setMessages([]);
     await setEdits((current) => removeAttachment(current, id));
-    if (added) await services.files.remove(added.file);
+    if (added) await releaseFile(added.file);
   }
 
   return {

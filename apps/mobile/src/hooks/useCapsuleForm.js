@@ -4,7 +4,7 @@ import * as yup from "yup";
 import { useCapsuleWrites } from "#hooks/useCapsuleWrites";
 import { useDraftForm } from "#hooks/useDraftForm";
 import { useLocalDate } from "#hooks/useNow";
-import { useServices } from "#hooks/useServices";
+import { useReleaseFile } from "#hooks/useReleaseFile";
 import { confirmAction } from "#utils/confirm";
 import { formatDayMonth } from "#utils/format";
 import { playSuccessHaptic } from "#utils/haptics";
@@ -33,7 +33,7 @@ const FILE_FIELDS = {
 };
 
 export function useCapsuleForm(onSealed) {
-  const { files } = useServices();
+  const releaseFile = useReleaseFile();
   const today = useLocalDate();
   const { sealCapsule } = useCapsuleWrites();
   const form = useDraftForm("capsule", {
@@ -51,9 +51,8 @@ export function useCapsuleForm(onSealed) {
     });
     if (!isConfirmed) return;
 
-    const file = values[values.type];
     try {
-      await sealCapsule(values, file);
+      await sealCapsule(values, values[values.type]);
     } catch (error) {
       return setFormError(form, error);
     }
@@ -61,11 +60,8 @@ export function useCapsuleForm(onSealed) {
     playSuccessHaptic();
     showToast("Your capsule is sealed");
     onSealed();
-    const unusedFiles = [values.photo, values.voice].filter(
-      (other) => other && other !== file,
-    );
     await Promise.all(
-      unusedFiles.map((unusedFile) => files.remove(unusedFile)),
+      [values.photo, values.voice].filter(Boolean).map(releaseFile),
     );
   }
 

@@ -1,4 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { DAY_MS } from "@twomorrow/rules";
 import { useEffect } from "react";
 import { useIsForeground } from "#hooks/useIsForeground";
 import { useServices } from "#hooks/useServices";
@@ -21,7 +22,8 @@ export function useDayRollover() {
     const delayMs = Math.abs(Date.parse(rolloverAt) - clock.getNow());
     const timer = setTimeout(
       () => refetchResources(queryClient),
-      delayMs + ROLLOVER_MARGIN_MS,
+      // A clock that is weeks off would overflow the timer.
+      Math.min(delayMs, DAY_MS) + ROLLOVER_MARGIN_MS,
     );
     return () => clearTimeout(timer);
   }, [clock, dataUpdatedAt, isForeground, queryClient, rolloverAt]);

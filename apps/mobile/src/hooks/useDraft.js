@@ -1,10 +1,10 @@
 import { useDataLayer } from "#hooks/useDataLayer";
 import { useDurableValue } from "#hooks/useDurableValue";
 import { useMe } from "#hooks/useMe";
+import { buildDraftKey } from "#utils/coupleDrafts";
 
-/** Scopes `key` to the couple, so that a new partner's forms start empty. */
 export function useDraftKey(key) {
-  return `${useMe().coupleId}:${key}`;
+  return buildDraftKey(useMe().coupleId, key);
 }
 
 /** State that survives a restart and a sign-out. Returns `[draft, setDraft, clearDraft]`. */

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 import { useDataLayer } from "#hooks/useDataLayer";
 import { useDraftKey } from "#hooks/useDraft";
 
-/** `useForm(options)` that starts from the draft under `key`, saves each change and adds `clearDraft`. */
+/** `useForm(options)` that starts from the draft under `key` and saves each change. */
 export function useDraftForm(key, options) {
   const { drafts } = useDataLayer();
   const draftKey = useDraftKey(key);
@@ -42,5 +42,5 @@ export function useDraftForm(key, options) {
     [draftKey, drafts],
   );
 
-  return Object.assign(form, { clearDraft });
+  return Object.assign(form, { clearDraft, isRestored: Boolean(initialDraft) });
 }

@@ -1,13 +1,8 @@
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
+import { useStableCallback } from "#hooks/useStableCallback";
 
 /** Subscribes the latest `listener` while mounted. `subscribe` is stable and returns its cleanup. */
 export function useListener(subscribe, listener) {
-  const listenerRef = useRef(listener);
-  useEffect(() => {
-    listenerRef.current = listener;
-  });
-  useEffect(
-    () => subscribe((event) => listenerRef.current(event)),
-    [subscribe],
-  );
+  const stableListener = useStableCallback(listener);
+  useEffect(() => subscribe(stableListener), [stableListener, subscribe]);
 }

@@ -10,7 +10,10 @@ const PICKER_FAILURE = {
 };
 
 export function useMediaPicker() {
-  const { picker } = useServices();
+  const {
+    picker,
+    files: { removeTemporary },
+  } = useServices();
   const { importAssets, progress } = useAssetImport();
   const requestCamera = usePermission("camera");
 
@@ -18,6 +21,8 @@ export function useMediaPicker() {
     const assets = await pendingAssets.catch(() => null);
     if (!assets) return PICKER_FAILURE;
     const result = await importAssets(assets.slice(0, limit));
+    // The picker's full-size copies keep their EXIF data and would outlast a sign-out.
+    await Promise.allSettled(assets.map(({ uri }) => removeTemporary(uri)));
     return { ...result, isOverLimit: assets.length > limit };
   }
 

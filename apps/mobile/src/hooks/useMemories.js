@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { usePagedQuery } from "#hooks/usePagedQuery";
 import { usePendingWrites } from "#hooks/usePendingWrites";
+import { useWindowedQuery } from "#hooks/useWindowedQuery";
 import { matchesFilters, overlayMemories } from "#utils/memories/overlay";
 import { MEMORY_WRITE_KIND } from "#utils/memories/writes";
 
@@ -9,7 +9,7 @@ export const MEMORY_LISTS_KEY = ["memories", "list"];
 /** The loaded memories of `view` with pending writes applied, newest first. */
 export function useMemories({ view, tripId, searchText } = {}) {
   const params = { view, tripId, q: searchText || undefined };
-  const query = usePagedQuery({
+  const query = useWindowedQuery({
     queryKey: [...MEMORY_LISTS_KEY, params],
     url: "/memories",
     field: "memories",

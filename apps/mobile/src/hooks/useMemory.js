@@ -5,7 +5,7 @@ import { usePendingWrites } from "#hooks/usePendingWrites";
 import { overlayMemories } from "#utils/memories/overlay";
 import { MEMORY_WRITE_KIND } from "#utils/memories/writes";
 
-/** The copy of the memory in a list that was fetched after the timestamp `updatedAt`. */
+/** The copy of the memory in a list that was fetched after `updatedAt`, which is 0 without data. */
 function findListedMemory(queryClient, id, updatedAt) {
   return queryClient
     .getQueriesData({
@@ -13,6 +13,7 @@ function findListedMemory(queryClient, id, updatedAt) {
       predicate: ({ state }) => state.dataUpdatedAt > updatedAt,
     })
     .flatMap(([, data]) => data?.pages ?? [])
+    .filter(({ isOutdated }) => !isOutdated || updatedAt === 0)
     .flatMap((page) => page.memories)
     .find((memory) => memory.id === id);
 }

@@ -5,7 +5,7 @@ import { useDraft } from "#hooks/useDraft";
 import { useDraftForm } from "#hooks/useDraftForm";
 import { useMemoryWrites } from "#hooks/useMemory";
 import { useOutbox } from "#hooks/useOutbox";
-import { useServices } from "#hooks/useServices";
+import { useReleaseFile } from "#hooks/useReleaseFile";
 import {
   buildEditWrites,
   changeExpense,
@@ -16,6 +16,7 @@ import {
 import { applyMemoryWrite } from "#utils/memories/overlay";
 import { buildCreateWrite, buildUpdateWrite } from "#utils/memories/writes";
 import { pickChangedValues } from "#utils/pickChangedValues";
+import { setFormError } from "#utils/setFormError";
 
 /** A new memory has one draft in the diary and one in each trip. */
 export function getMemoryDraftKeys({ id, tripId }, { isNew }) {
@@ -24,6 +25,7 @@ export function getMemoryDraftKeys({ id, tripId }, { isNew }) {
     fields: `memory:${scope}:fields`,
     edits: `memory:${scope}:edits`,
     origin: `memory:${scope}:origin`,
+    expense: `memory:${scope}:expense`,
   };
 }
 
@@ -49,7 +51,7 @@ function buildFieldWrites(form, memory, { baseText, text, ...values }, isNew) {
 /** The editor's draft of `memory`. `preview` is the memory as it will be once saved. */
 export function useMemoryEditor(memory, { isNew, onSaved }) {
   const outbox = useOutbox();
-  const { files } = useServices();
+  const releaseFile = useReleaseFile();
   const queuedWrites = useMemoryWrites(memory.id);
   const draftKeys = getMemoryDraftKeys(memory, { isNew });
   const [edits, setEdits, clearEdits] = useDraft(draftKeys.edits, NO_EDITS);
@@ -83,14 +85,18 @@ export function useMemoryEditor(memory, { isNew, onSaved }) {
       isObsoleteWrite(write, edits),
     );
     await Promise.all(obsoleteWrites.map(({ id }) => outbox.discard(id)));
-    await Promise.all(writes.map(outbox.enqueue));
+    try {
+      await outbox.enqueueAll(writes);
+    } catch (error) {
+      return setFormError(form, error);
+    }
     onSaved();
     await clearDraft();
   }
 
   async function discardDraft() {
     await clearDraft();
-    await Promise.all(listEditFiles(edits).map((file) => files.remove(file)));
+    await Promise.all(listEditFiles(edits).map(releaseFile));
   }
 
   // Deleting a first recording is no change, so it cannot remove one that the partner adds.

@@ -1,13 +1,13 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useApiQuery } from "#hooks/useApiQuery";
 import { useIsOnline } from "#hooks/useIsOnline";
-import { usePagedQuery } from "#hooks/usePagedQuery";
+import { useWindowedQuery } from "#hooks/useWindowedQuery";
 
 /** `filter` is "all" or "unanswered". A `searchText` replaces it. */
 export function usePastDays({ filter, searchText }) {
   const isOnline = useIsOnline();
   const params = searchText ? { q: searchText } : { filter };
-  return usePagedQuery({
+  return useWindowedQuery({
     queryKey: ["days", params],
     url: "/days",
     field: "days",

@@ -2,21 +2,20 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useServices } from "#hooks/useServices";
+import { subscribeToAppState } from "#utils/appState";
 
-function subscribeToAppState(setFocused) {
+function subscribeToFocus(setFocused) {
   // iOS is "inactive" under a system dialog, where the socket stays usable.
-  const subscription = AppState.addEventListener("change", (state) =>
-    setFocused(state !== "background"),
-  );
-  setFocused(AppState.currentState !== "background");
-  return () => subscription.remove();
+  const reportState = (state) => setFocused(state !== "background");
+  reportState(AppState.currentState);
+  return subscribeToAppState(reportState);
 }
 
 /** Feeds TanStack Query's focus and online state, which the socket and the outbox also follow. */
 export function useQueryManagers() {
   const { network } = useServices();
   useEffect(() => {
-    focusManager.setEventListener(subscribeToAppState);
+    focusManager.setEventListener(subscribeToFocus);
     onlineManager.setEventListener(network.subscribe);
   }, [network]);
 }

@@ -1,6 +1,6 @@
 import { useApiMutation } from "#hooks/useApiMutation";
 import { useApiQuery } from "#hooks/useApiQuery";
-import { usePagedQuery } from "#hooks/usePagedQuery";
+import { useWindowedQuery } from "#hooks/useWindowedQuery";
 import { showErrorToast } from "#utils/toasts";
 
 export function useCurrentRound() {
@@ -11,7 +11,7 @@ export function useCurrentRound() {
 }
 
 export function useRoundHistory() {
-  return usePagedQuery({
+  return useWindowedQuery({
     queryKey: ["rounds", "history"],
     url: "/rounds",
     field: "rounds",

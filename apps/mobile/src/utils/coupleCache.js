@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { resolveConfirmation } from "#utils/confirm";
 import { refetchResources } from "#utils/queryClient";
 
 export const ME_QUERY_KEY = ["me"];
@@ -13,7 +14,9 @@ export function removeCoupleQueries(queryClient) {
   });
 }
 
-export function clearImageCaches() {
+/** Both outlive a session's screens and can show the couple's content. */
+export function clearImagesAndDialog() {
+  resolveConfirmation(false);
   return Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
@@ -36,7 +39,7 @@ export function clearCacheOnUnpairing(queryClient) {
     coupleId = getCoupleId(queryClient);
     if (previousCoupleId && previousCoupleId !== coupleId) {
       removeCoupleQueries(queryClient);
-      clearImageCaches();
+      clearImagesAndDialog();
     }
   });
 }

@@ -2,16 +2,20 @@ import { createContext } from "react";
 import { createApiClient } from "#utils/apiClient";
 import {
   clearCacheOnUnpairing,
-  clearImageCaches,
+  clearImagesAndDialog,
   markUnpaired,
 } from "#utils/coupleCache";
+import { removeDraftsOnPurge } from "#utils/coupleDrafts";
 import { createDurableStore } from "#utils/durableStore";
+import { createFileCleanup } from "#utils/fileCleanup";
 import { createOutbox } from "#utils/outbox/createOutbox";
 import { createTransport } from "#utils/outbox/transport";
 import { createQueryClient, refetchResources } from "#utils/queryClient";
 import { createQueryPersistence } from "#utils/queryPersistence";
 import { createRealtime } from "#utils/realtime";
+import { createServerClock } from "#utils/serverClock";
 import { createStorageNamespace } from "#utils/storageNamespace";
+import { showErrorToast } from "#utils/toasts";
 
 export const DataLayerContext = createContext(null);
 
@@ -25,10 +29,23 @@ export function createDataLayer({ services, session, onSessionEnd }) {
   const queryClient = createQueryClient();
   const api = createApiClient({ serverUrl, token, onError: handleApiError });
   const transport = createTransport({ api, services, onError: handleApiError });
-  const outbox = createOutbox({ services, userId, queryClient, transport });
   const persistence = createQueryPersistence({ services, userId, queryClient });
   const drafts = createUserStore("draft");
   const deviceSettings = createUserStore("setting");
+  const serverClock = createServerClock(services.clock, deviceSettings);
+  const outbox = createOutbox({
+    services,
+    userId,
+    queryClient,
+    transport,
+    serverClock,
+    releaseFile: (file) => fileCleanup.releaseFile(file),
+  });
+  const fileCleanup = createFileCleanup({
+    files: services.files,
+    userId,
+    stores: [outbox.store, drafts.store],
+  });
   const realtime = createRealtime({
     services,
     token,
@@ -40,7 +57,8 @@ export function createDataLayer({ services, session, onSessionEnd }) {
 
   function createUserStore(name) {
     const prefix = `${name}:${userId}:`;
-    return createDurableStore(createStorageNamespace(services.storage, prefix));
+    const namespace = createStorageNamespace(services.storage, prefix);
+    return createDurableStore(namespace, showErrorToast);
   }
 
   function handleApiError({ status, code }) {
@@ -48,8 +66,9 @@ export function createDataLayer({ services, session, onSessionEnd }) {
     if (code === "not_in_couple") markUnpaired(queryClient);
   }
 
-  function handleEvent({ type, resources }) {
+  function handleEvent({ type, resources, now }) {
     if (type === "ready") {
+      serverClock.updateOffset(now);
       refetchResources(queryClient);
       outbox.flush();
     } else if (resources) {
@@ -62,8 +81,13 @@ export function createDataLayer({ services, session, onSessionEnd }) {
     await Promise.all(
       [persistence, ...userStores].map((store) => store.restore()),
     );
+    // The app may have been killed during an import.
+    await fileCleanup
+      .removeUnreferencedFiles()
+      .catch(services.crashReports.reportError);
     stopFunctions = [
       clearCacheOnUnpairing(queryClient),
+      removeDraftsOnPurge(queryClient, drafts),
       persistence.start(),
       outbox.start(),
       realtime.subscribe(handleEvent),
@@ -78,7 +102,7 @@ export function createDataLayer({ services, session, onSessionEnd }) {
 
   async function clearUserData() {
     await Promise.all(userStores.map((store) => store.clear()));
-    await services.files.removeAll(userId);
+    await fileCleanup.removeUnreferencedFiles();
   }
 
   return {
@@ -88,9 +112,11 @@ export function createDataLayer({ services, session, onSessionEnd }) {
     outbox,
     drafts,
     deviceSettings,
+    releaseFile: fileCleanup.releaseFile,
     start,
     stop,
-    clearCaches: () => Promise.all([persistence.clear(), clearImageCaches()]),
+    clearCaches: () =>
+      Promise.all([persistence.clear(), clearImagesAndDialog()]),
     clearUserData,
   };
 }

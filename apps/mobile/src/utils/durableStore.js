@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 
 /** A key-value store that is read synchronously and writes through to `namespace`. */
-export function createDurableStore(namespace) {
+export function createDurableStore(namespace, onWriteError) {
   const store = createStore(() => ({}));
 
   async function restore() {
@@ -14,17 +14,25 @@ export function createDurableStore(namespace) {
 
   function setValue(key, value) {
     store.setState({ [key]: value });
-    return namespace.write(key, value);
+    const pendingWrite = namespace.write(key, value);
+    // Most callers are change handlers that do not await the write.
+    pendingWrite.catch(onWriteError);
+    return pendingWrite;
   }
 
   function removeValue(key) {
-    store.setState({ [key]: undefined });
+    const { [key]: removedValue, ...otherValues } = store.getState();
+    store.setState(otherValues, true);
     return namespace.remove(key);
   }
 
-  function clear() {
-    return Promise.all(Object.keys(store.getState()).map(removeValue));
+  function listKeys() {
+    return Object.keys(store.getState());
   }
 
-  return { store, restore, getValue, setValue, removeValue, clear };
+  function clear() {
+    return Promise.all(listKeys().map(removeValue));
+  }
+
+  return { store, restore, getValue, setValue, removeValue, listKeys, clear };
 }

@@ -65,8 +65,17 @@ function serializeCache({ clientState, ...metadata }) {
 }
 
 export function createQueryPersistence({ queryClient, services, userId }) {
+  const { storage } = services;
+  let isCleared = false;
+
   const persister = createAsyncStoragePersister({
-    storage: services.storage,
+    storage: {
+      ...storage,
+      // The persister throttles its writes and cannot cancel one that is scheduled.
+      async setItem(key, value) {
+        if (!isCleared) await storage.setItem(key, value);
+      },
+    },
     key: `queries:${userId}`,
     serialize: serializeCache,
   });
@@ -84,7 +93,10 @@ export function createQueryPersistence({ queryClient, services, userId }) {
         services.crashReports.reportError,
       ),
     start: () => persistQueryClientSubscribe(options),
-    clear: () => persister.removeClient(),
+    clear() {
+      isCleared = true;
+      return persister.removeClient();
+    },
   };
 }
 

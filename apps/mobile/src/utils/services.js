@@ -53,7 +53,8 @@ import { createContext } from "react";
  * @property {(file: object, request: {url, headers, onProgress, signal}) => Promise<{status: number, body: string}>} upload
  *   Resolves for every HTTP status and rejects when no response arrives.
  * @property {(file: object) => Promise<void>} remove
- * @property {(userId: string) => Promise<void>} removeAll
+ * @property {() => Promise<string[]>} listNames Lists the durable files of every user.
+ * @property {(uri: string) => Promise<void>} removeTemporary Deletes the picker's copy of an asset.
  */
 
 /**

@@ -2,8 +2,12 @@
 export function setFormError(form, error, fallbackField = "root") {
   const hasField =
     Boolean(error.field) && form.getValues(error.field) !== undefined;
-  form.setError(hasField ? error.field : fallbackField, {
-    type: error.code,
-    message: error.message,
-  });
+  form.setError(
+    hasField ? error.field : fallbackField,
+    {
+      type: error.code,
+      message: error.message,
+    },
+    { shouldFocus: true },
+  );
 }

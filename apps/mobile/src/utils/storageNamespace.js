@@ -1,3 +1,5 @@
+import { createStorageError } from "#utils/apiError";
+
 /** Stores JSON values under `prefix`, one storage key each, so that no row grows with their count. */
 export function createStorageNamespace(storage, prefix) {
   async function listStorageKeys() {
@@ -15,7 +17,10 @@ export function createStorageNamespace(storage, prefix) {
       const storageKeys = await listStorageKeys();
       return Object.fromEntries(await Promise.all(storageKeys.map(readEntry)));
     },
-    write: (key, value) => storage.setItem(prefix + key, JSON.stringify(value)),
+    write: (key, value) =>
+      storage.setItem(prefix + key, JSON.stringify(value)).catch(() => {
+        throw createStorageError();
+      }),
     remove: (key) => storage.removeItem(prefix + key),
   };
 }

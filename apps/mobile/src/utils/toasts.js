@@ -9,7 +9,9 @@ export function showToast(message) {
 
 /** `error` is an Error or a message. */
 export function showErrorToast(error) {
-  toast.error(error.message ?? error, { duration: LONG_DURATION_MS });
+  const message = error.message ?? error;
+  // The id makes a repeated message replace its toast.
+  toast.error(message, { id: message, duration: LONG_DURATION_MS });
 }
 
 export function showUndoToast(message, onUndo) {

@@ -9,9 +9,10 @@ import { Paths } from "expo-file-system";
 import { createVideoPlayer } from "expo-video";
 import { Platform } from "react-native";
 import { PERMISSION_TEXTS } from "#utils/media/permissionTexts";
-import { mediaServices } from "../../device/mediaServices";
-
-const { gallery, images, permissions, picker } = mediaServices;
+import { gallery } from "../../device/gallery";
+import { images } from "../../device/images";
+import { permissions } from "../../device/permissions";
+import { picker } from "../../device/picker";
 
 describe("the picker", () => {
   const options = { limit: 51, allowsVideos: true };

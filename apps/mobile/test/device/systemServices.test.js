@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { File } from "expo-file-system";
 import { Share } from "react-native";
+import { setAppState } from "../support/appState";
 import { stubNativeModules } from "../support/nativeModules";
 
 jest.mock("expo-constants", () =>
@@ -50,6 +51,12 @@ test.each([
   network.subscribe(listener);
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
   expect(listener).toHaveBeenCalledWith(isOnline);
+});
+
+test("network is read again on returning to the foreground", async () => {
+  network.subscribe(jest.fn());
+  await setAppState("active");
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
 
 describe("secureStorage", () => {

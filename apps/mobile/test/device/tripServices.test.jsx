@@ -7,7 +7,9 @@ import {
 import { createRef } from "react";
 import { Linking, NativeModules, Platform } from "react-native";
 import { dispatchCommand } from "react-native/Libraries/ReactNative/RendererProxy";
-import { tripServices } from "../../device/tripServices.js";
+import { captureView } from "../../device/captureView";
+import { location } from "../../device/location";
+import { MapFrame } from "../../device/MapFrame";
 
 // Only the native side is replaced, so each library's own JavaScript runs.
 jest.mock("expo-location/build/ExpoLocation", () => ({
@@ -23,8 +25,6 @@ jest.mock("react-native/Libraries/ReactNative/RendererProxy", () => ({
   ...jest.requireActual("react-native/Libraries/ReactNative/RendererProxy"),
   dispatchCommand: jest.fn(),
 }));
-
-const { captureView, location, MapFrame } = tripServices;
 
 function renderFrame() {
   const props = {

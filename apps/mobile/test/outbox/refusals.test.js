@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { createErrorResponse } from "../support/apiStub";
+import { createErrorResponse, createProxyResponse } from "../support/apiStub";
 import {
   advanceTime,
   buildWrite,
@@ -40,6 +40,20 @@ test("an edit of a deleted record is dropped", async () => {
     [buildWrite("PATCH", "a")],
   );
   expect(phone.listEntries()).toEqual([]);
+});
+
+test.each([
+  ["PUT", 404],
+  ["DELETE", 404],
+  ["POST", 403],
+  ["PUT", 401],
+])("a %s stays queued after a proxy's %i", async (method, status) => {
+  const phone = await sendWrites(
+    { [`${method} /notes/a`]: createProxyResponse(status) },
+    [buildWrite(method, "a")],
+  );
+  expect(phone.listEntries()).toMatchObject([{ status: "queued" }]);
+  expect(phone.onSessionEnd).not.toHaveBeenCalled();
 });
 
 test("a refused edit does not block the record's next edit", async () => {

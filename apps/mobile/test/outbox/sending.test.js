@@ -33,6 +33,20 @@ test("a write that cannot be stored fails and is not sent", async () => {
   expect(phone.listRequests()).toEqual([]);
 });
 
+test("a batch that cannot be stored whole leaves no write", async () => {
+  const phone = await startDataLayer();
+  const { storage } = phone.services;
+  storage.setItem = jest
+    .fn()
+    .mockImplementationOnce(storage.setItem)
+    .mockRejectedValue(new Error("Disk full"));
+  const writes = [buildWrite("POST", "a"), buildWrite("PATCH", "a")];
+  await expect(phone.outbox.enqueueAll(writes)).rejects.toMatchObject({
+    code: "storage_full",
+  });
+  expect((await phone.restart()).listEntries()).toEqual([]);
+});
+
 test("writtenAt increases while the clock stands still", async () => {
   onlineManager.setOnline(false);
   const phone = await startDataLayer();
@@ -43,6 +57,16 @@ test("writtenAt increases while the clock stands still", async () => {
     "2027-01-15T12:00:00.000Z",
     "2027-01-15T12:00:00.001Z",
   ]);
+});
+
+test("writtenAt follows the server's clock, also after a restart", async () => {
+  const phone = await startDataLayer();
+  const serverInstant = "2027-01-15T15:00:00.000Z";
+  phone.services.socketServer.emit({ type: "ready", now: serverInstant });
+  onlineManager.setOnline(false);
+  const restartedPhone = await phone.restart();
+  await restartedPhone.outbox.enqueue(buildWrite("PATCH", "a"));
+  expect(restartedPhone.listEntries()[0].writtenAt).toBe(serverInstant);
 });
 
 test("a retry repeats the write's id and time", async () => {
@@ -88,6 +112,15 @@ test("a write keeps its couple after the user pairs with someone else", async ()
   onlineManager.setOnline(true);
   await advanceTime();
   expect(phone.listRequests()[0].headers["X-Couple-Id"]).toBe(ME.coupleId);
+});
+
+test("a write made just after an unpairing names the former couple", async () => {
+  const phone = await startDataLayer();
+  phone.services.socketServer.close(4403);
+  await phone.outbox.enqueue(buildWrite("POST", "a"));
+  await advanceTime();
+  const [{ headers }] = phone.listRequests("POST /notes/a");
+  expect(headers["X-Couple-Id"]).toBe(ME.coupleId);
 });
 
 test("another account on the same phone neither sees nor sends a write", async () => {

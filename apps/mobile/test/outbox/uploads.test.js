@@ -21,9 +21,11 @@ async function enqueueFiles(
   names,
   { upload = acceptUpload, attachResult = {} } = {},
 ) {
-  const files = { upload: jest.fn(upload), remove: jest.fn() };
+  const services = createFakeServices();
+  const { files } = services;
+  files.upload.mockImplementation(upload);
   const phone = await startDataLayer({
-    services: createFakeServices({ files }),
+    services,
     routes: { "PUT /photos": attachResult, "PATCH /notes/a": {} },
   });
   for (const name of names) {
@@ -110,7 +112,10 @@ test("discarding aborts the upload and removes the file", async () => {
 
 test("a 401 on an upload ends the session and keeps the entry", async () => {
   const phone = await enqueueFiles(["a.jpg"], {
-    upload: async () => ({ status: 401, body: "" }),
+    upload: async () => ({
+      status: 401,
+      body: JSON.stringify({ error: "session_ended" }),
+    }),
   });
   expect(phone.onSessionEnd).toHaveBeenCalled();
   expect(phone.listEntries()).toMatchObject([{ status: "queued" }]);

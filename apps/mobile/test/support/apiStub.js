@@ -9,7 +9,16 @@ class ErrorResponse {
 
 /** A route result that responds with `status` and the server's error body. */
 export function createErrorResponse(status, body) {
-  return new ErrorResponse(status, body);
+  return new ErrorResponse(status, {
+    error: "stubbed_error",
+    message: "That didn’t work.",
+    ...body,
+  });
+}
+
+/** A route result from a proxy in front of the server. */
+export function createProxyResponse(status) {
+  return new ErrorResponse(status, "<html></html>");
 }
 
 /** A route result for a request that gets no response. */

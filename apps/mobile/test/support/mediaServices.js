@@ -17,7 +17,8 @@ export function createMediaServices() {
     files: {
       store: jest.fn(async () => {}),
       remove: jest.fn(async () => {}),
-      removeAll: jest.fn(async () => {}),
+      removeTemporary: jest.fn(async () => {}),
+      listNames: jest.fn(async () => []),
       getUri: ({ name }) => `file:///documents/${name}`,
       upload: jest.fn(async () => ({
         status: 200,

@@ -39,7 +39,14 @@ const INITIAL_ENTRY_STATE = {
  * One user's durable queue of writes. An entry is "queued", "sending", then "failed" or "sent".
  * A sent entry stays until the query cache reflects it, so that a stale response cannot undo it.
  */
-export function createOutbox({ services, userId, queryClient, transport }) {
+export function createOutbox({
+  services,
+  userId,
+  queryClient,
+  transport,
+  serverClock,
+  releaseFile,
+}) {
   const { reportError } = services.crashReports;
   const entries = createEntryStore(
     createStorageNamespace(services.storage, `outbox:${userId}:`),
@@ -54,6 +61,7 @@ export function createOutbox({ services, userId, queryClient, transport }) {
     onRequeue: ({ id }) => resolveSubmit(id, QUEUED_OUTCOME),
   });
   let lastTimestamp = 0;
+  let coupleId = null;
 
   function resolveSubmit(id, outcome) {
     submitResolvers.get(id)?.(outcome);
@@ -85,7 +93,7 @@ export function createOutbox({ services, userId, queryClient, transport }) {
   async function removeEntryAndFile({ id, file }) {
     sender.cancelEntry(id);
     await entries.remove(id);
-    if (file) await services.files.remove(file);
+    if (file) await releaseFile(file);
   }
 
   function removeRefetchedEntries() {
@@ -96,30 +104,39 @@ export function createOutbox({ services, userId, queryClient, transport }) {
       .forEach((entry) => removeEntryAndFile(entry).catch(reportError));
   }
 
-  async function addEntry(id, write) {
+  function buildEntry(write) {
     // The server orders edits by writtenAt, so it increases even if the clock does not.
-    const now = services.clock.getNow().getTime();
-    lastTimestamp = Math.max(now, lastTimestamp + 1);
-    const entry = {
+    lastTimestamp = Math.max(serverClock.getTimestamp(), lastTimestamp + 1);
+    return {
       ...write,
       ...INITIAL_ENTRY_STATE,
-      id,
+      id: createId(),
       userId,
-      coupleId: getCoupleId(queryClient),
+      coupleId,
       writtenAt: new Date(lastTimestamp).toISOString(),
     };
+  }
+
+  async function addEntry(entry) {
     entries.add(entry);
-    await entries.save(id).catch((error) => handleFailure(entry, error));
+    await entries.save(entry.id).catch((error) => handleFailure(entry, error));
+    sender.sendReadyEntries();
+  }
+
+  /** Queues all of `writes`, or rejects and queues none if one cannot be stored. */
+  async function enqueueAll(writes) {
+    await entries.saveAndAddAll(writes.map(buildEntry));
     sender.sendReadyEntries();
   }
 
   /** Resolves to "sent" or "queued". A refusal rejects instead of becoming a failed entry. */
   async function submit(write) {
-    const id = createId();
+    const entry = buildEntry(write);
+    const { id } = entry;
     const pendingOutcome = new Promise((resolve) => {
       submitResolvers.set(id, resolve);
     });
-    await addEntry(id, write);
+    await addEntry(entry);
     if (!onlineManager.isOnline()) resolveSubmit(id, QUEUED_OUTCOME);
     const outcome = await raceTimeout(
       pendingOutcome,
@@ -153,11 +170,18 @@ export function createOutbox({ services, userId, queryClient, transport }) {
     if (lastEntry) lastTimestamp = Date.parse(lastEntry.writtenAt);
   }
 
+  function handleCacheChange() {
+    // An import can finish after an unpairing, and its write still belongs to that couple.
+    coupleId = getCoupleId(queryClient) ?? coupleId;
+    removeRefetchedEntries();
+  }
+
   function start() {
+    coupleId = getCoupleId(queryClient);
     const stopSender = sender.start();
     const unsubscribe = queryClient
       .getQueryCache()
-      .subscribe(removeRefetchedEntries);
+      .subscribe(handleCacheChange);
     return () => {
       stopSender();
       unsubscribe();
@@ -168,7 +192,8 @@ export function createOutbox({ services, userId, queryClient, transport }) {
     store: entries.store,
     restore,
     start,
-    enqueue: (write) => addEntry(createId(), write),
+    enqueue: (write) => addEntry(buildEntry(write)),
+    enqueueAll,
     submit,
     retry,
     discard,

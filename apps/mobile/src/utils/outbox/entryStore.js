@@ -1,7 +1,4 @@
 import { createStore } from "zustand";
-import { ApiError } from "#utils/apiError";
-
-export const STORAGE_FULL_CODE = "storage_full";
 
 /** A restart interrupts the request and the backoff of a stored entry. */
 function resetInterruptedEntry(entry) {
@@ -41,16 +38,18 @@ export function createEntryStore(namespace) {
 
   async function save(id) {
     const entry = find(id);
-    if (!entry) return;
+    if (entry) await namespace.write(id, entry);
+  }
+
+  /** Stores and adds all of `newEntries`, or rejects and keeps none. */
+  async function saveAndAddAll(newEntries) {
     try {
-      await namespace.write(id, entry);
-    } catch {
-      throw new ApiError({
-        code: STORAGE_FULL_CODE,
-        message:
-          "Your phone couldn’t save this. Free some space and try again.",
-      });
+      for (const entry of newEntries) await namespace.write(entry.id, entry);
+    } catch (error) {
+      await Promise.all(newEntries.map(({ id }) => namespace.remove(id)));
+      throw error;
     }
+    store.setState({ entries: [...getAll(), ...newEntries] });
   }
 
   function remove(id) {
@@ -58,5 +57,15 @@ export function createEntryStore(namespace) {
     return namespace.remove(id);
   }
 
-  return { store, getAll, find, restore, add, update, save, remove };
+  return {
+    store,
+    getAll,
+    find,
+    restore,
+    add,
+    update,
+    save,
+    saveAndAddAll,
+    remove,
+  };
 }

@@ -1,5 +1,4 @@
-import { isRefusal } from "#utils/apiError";
-import { STORAGE_FULL_CODE } from "#utils/outbox/entryStore";
+import { isRefusal, STORAGE_FULL_CODE } from "#utils/apiError";
 
 const MAX_CONCURRENT_UPLOADS = 2;
 const MAX_CONCURRENT_REQUESTS = 4;

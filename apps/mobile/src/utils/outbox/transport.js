@@ -51,7 +51,7 @@ export function createTransport({ api, services, onError }) {
 
   async function sendWrite(entry, { signal }) {
     const { method, url, body, file, fileField = "mediaKey" } = entry;
-    const { data } = await api.request({
+    const pendingResponse = api.request({
       method,
       url,
       data: file ? { ...body, [fileField]: entry.mediaKey } : body,
@@ -60,12 +60,15 @@ export function createTransport({ api, services, onError }) {
         "X-Write-Id": entry.id,
         "X-Written-At": entry.writtenAt,
       },
-      // A record that is already gone is what a DELETE asks for.
-      validateStatus: (status) =>
-        status < 300 || (method === "DELETE" && status === 404),
       signal,
     });
-    return data;
+    try {
+      return (await pendingResponse).data;
+    } catch (error) {
+      // A DELETE of a deleted record has the requested result.
+      if (method === "DELETE" && error.status === 404) return {};
+      throw error;
+    }
   }
 
   return { uploadFile, sendWrite };

@@ -1,3 +1,0 @@
-import { calendarFiles } from "./calendarFiles.js";
-
-export const calendarServices = { calendarFiles };
