@@ -24,8 +24,8 @@ export async function openSocket(server, user) {
   await once(socket, "open");
   sendMessage({ type: "authenticate", token: user.token });
   await Promise.race([once(socket, "message"), closeCode]);
-  events.shift();
   return {
+    readyMessage: events.shift(),
     events,
     closeCode,
     waitForEvent,

@@ -75,3 +75,12 @@ test("a socket with an unknown token is closed", async () => {
 
   expect(await socket.closeCode).toBe(4401);
 });
+
+test("a socket is told the server's time", async () => {
+  const socket = await openSocket(server, await createUser(server));
+
+  expect(socket.readyMessage).toEqual({
+    type: "ready",
+    now: expect.stringMatching(/^2027-03-10T11:.*Z$/),
+  });
+});

@@ -30,7 +30,8 @@ function handleConnection(services, registry, socket) {
     }
     try {
       registry.addSocket(socket, await loadViewerByToken(services, token));
-      socket.send(JSON.stringify({ type: "ready" }));
+      // The app corrects X-Written-At by `now`, in case its own clock is wrong.
+      socket.send(JSON.stringify({ type: "ready", now: services.clock.now() }));
     } catch (error) {
       // A database fault must not look like a sign-out.
       const isRefusal = error instanceof ApiError;
