@@ -1,4 +1,5 @@
-import { addDays } from "@twomorrow/rules";
+import { createVideo } from "@twomorrow/dev/media/video";
+import { addDays, listDates } from "@twomorrow/rules";
 import { postDailyPhoto } from "@twomorrow/test/media";
 import { attachPhotos, createMemory } from "@twomorrow/test/memories";
 import { createCouple } from "@twomorrow/test/server";
@@ -121,26 +122,69 @@ test("one very old memory does not crowd out the recent ones", async () => {
   expect(dates.at(-1)).toBe("2027-02-15");
 });
 
+test("among sixty days of daily photos, three memories keep their covers and clip", async () => {
+  server.clock.setTime("2027-05-08T11:00Z");
+  for (const date of listDates(TODAY, "2027-05-08"))
+    await postDailyPhoto(alex, date);
+  await createMemoryWithPhotos(1, { title: "Lake", date: "2027-03-11" });
+  await createMemoryWithPhotos(1, { title: "Fair", date: "2027-03-27" });
+  const { id } = await createMemoryWithPhotos(1, {
+    title: "Party",
+    date: "2027-04-21",
+  });
+  const { mediaKey } = await alex.post(
+    "/media",
+    await createVideo({ seed: 1, durationSeconds: 1 }),
+  );
+  await alex.post(`/memories/${id}/attachments`, { mediaKey });
+
+  const { slides } = await alex.get("/film/slides");
+
+  expect(slides.filter(({ title }) => title)).toMatchObject([
+    { title: "Lake" },
+    { title: "Fair" },
+    { title: "Party", media: { kind: "photo" } },
+    { title: "Party", media: { kind: "video" } },
+  ]);
+});
+
 describe("selectAcrossGroups", () => {
-  const anyGroups = fc
-    .array(fc.nat(12), { maxLength: 30 })
-    .map((sizes) => sizes.map((length) => Array.from({ length }, () => ({}))));
+  const anyItem = fc.record({ preferred: fc.boolean() });
+  const anyGroups = fc.array(fc.array(anyItem, { maxLength: 12 }), {
+    maxLength: 30,
+  });
+  const isPreferred = (item) => item.preferred;
 
   test("fills maxCount when there are enough items", () => {
     fc.assert(
       fc.property(anyGroups, fc.nat(60), (groups, maxCount) => {
         const expectedCount = Math.min(maxCount, groups.flat().length);
-        expect(selectAcrossGroups(groups, maxCount)).toHaveLength(
+        expect(selectAcrossGroups(groups, maxCount, isPreferred)).toHaveLength(
           expectedCount,
         );
       }),
     );
   });
 
+  test("takes a preferred item before another group's second", () => {
+    const groups = [
+      ["a1", "a2"],
+      ["b1", "b2"],
+      ["c1", "c2", "clip"],
+    ];
+
+    expect(selectAcrossGroups(groups, 4, (item) => item === "clip")).toEqual([
+      "a1",
+      "b1",
+      "c1",
+      "clip",
+    ]);
+  });
+
   test("takes the first item of every group when they all fit", () => {
     fc.assert(
       fc.property(anyGroups, (groups) => {
-        const selected = selectAcrossGroups(groups, groups.length);
+        const selected = selectAcrossGroups(groups, groups.length, isPreferred);
         return groups.every(([first]) => !first || selected.includes(first));
       }),
     );

@@ -5,6 +5,7 @@ import {
   listFirstDates,
   listMediaYears,
   listSpreadDates,
+  preferMemoryDates,
 } from "#api/film/mediaDates";
 import { selectAcrossGroups } from "#api/film/selection";
 import { loadMediaByKey } from "#api/memories/presentMemories";
@@ -30,8 +31,9 @@ export async function getFilmStatus(db, viewer) {
 
 // Early dates fill the film when a late gap leaves too few spread ones.
 async function selectDates(db, viewer, period) {
+  const spreadDates = await listSpreadDates(db, viewer, period, MAX_DATE_COUNT);
   const dates = new Set([
-    ...(await listSpreadDates(db, viewer, period, MAX_DATE_COUNT)),
+    ...(await preferMemoryDates(db, viewer, period, spreadDates)),
     ...(await listFirstDates(db, viewer, period, MAX_DATE_COUNT)),
   ]);
   return [...dates].slice(0, MAX_DATE_COUNT).sort();
@@ -54,7 +56,9 @@ export async function listSlides(db, viewer, year) {
     : allTime;
   const dates = await selectDates(db, viewer, period);
   const candidates = await listCandidatesByDate(db, viewer, dates);
-  const slides = selectAcrossGroups(candidates, MAX_SLIDE_COUNT);
+  const slides = selectAcrossGroups(candidates, MAX_SLIDE_COUNT, ({ memory }) =>
+    Boolean(memory),
+  );
 
   const mediaKeys = slides.map(({ mediaKey }) => mediaKey);
   const mediaByKey = await loadMediaByKey(db, viewer, mediaKeys);

@@ -4,16 +4,25 @@ import sql from "sql-template-tag";
 const ASCENDING = { order: sql`ASC`, pickExtreme: sql`least` };
 const DESCENDING = { order: sql`DESC`, pickExtreme: sql`greatest` };
 
-// A day without the viewer's own photo is skipped: the partner's is locked then.
-function buildDateProbe({ couple, user }, from, to, direction = ASCENDING) {
-  const firstInRange = sql`
+function buildRangeClauses({ couple }, from, to, direction = ASCENDING) {
+  return sql`
     couple_id = ${couple.id} AND date BETWEEN ${from} AND ${to}
     ORDER BY date ${direction.order} LIMIT 1`;
+}
+
+function buildMemoryProbe(rangeClauses) {
+  return sql`(
+    SELECT date FROM memories
+    WHERE EXISTS (SELECT FROM memory_attachments WHERE memory_id = memories.id)
+      AND deleted_at IS NULL AND ${rangeClauses})`;
+}
+
+// A day without the viewer's own photo is skipped: the partner's is locked then.
+function buildDateProbe(viewer, from, to, direction = ASCENDING) {
+  const rangeClauses = buildRangeClauses(viewer, from, to, direction);
   return sql`${direction.pickExtreme}(
-    (SELECT date FROM memories
-      WHERE EXISTS (SELECT FROM memory_attachments WHERE memory_id = memories.id)
-        AND deleted_at IS NULL AND ${firstInRange}),
-    (SELECT date FROM daily_photos WHERE user_id = ${user.id} AND ${firstInRange}))`;
+    ${buildMemoryProbe(rangeClauses)},
+    (SELECT date FROM daily_photos WHERE user_id = ${viewer.user.id} AND ${rangeClauses}))`;
 }
 
 /** Narrows `period` to its first and last date with media; both are null if it has none. */
@@ -43,6 +52,22 @@ export function listFirstDates(db, viewer, period, maxCount) {
 export function listSpreadDates(db, viewer, period, maxCount) {
   const nextStart = sql`found + greatest(1, (${period.end}::date - found) / (${maxCount} - step))`;
   return probeDates(db, viewer, period, nextStart, maxCount);
+}
+
+/** Moves each of the ascending `dates` to the first memory with media before the next, if any. */
+export async function preferMemoryDates(db, viewer, period, dates) {
+  const rangeClauses = buildRangeClauses(
+    viewer,
+    sql`first_date`,
+    sql`last_date`,
+  );
+  const rows = await db.query(sql`
+    SELECT coalesce(${buildMemoryProbe(rangeClauses)}, first_date) AS date
+    FROM (
+      SELECT first_date, coalesce(lead(first_date) OVER (ORDER BY first_date) - 1, ${period.end}) AS last_date
+      FROM unnest(${dates}::date[]) AS first_date
+    ) AS intervals`);
+  return rows.map(({ date }) => date);
 }
 
 export async function listMediaYears(db, viewer, period) {

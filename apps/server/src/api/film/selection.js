@@ -1,3 +1,6 @@
+// Keeps one large group from filling all that the first items leave.
+const MAX_PREFERRED_COUNT = 4;
+
 /** Transposes `lists`: round n holds the nth item of every list that has one. */
 function listRounds(lists) {
   const length = Math.max(0, ...lists.map((list) => list.length));
@@ -20,12 +23,22 @@ function sampleEvenly(items, maxCount) {
 
 /**
  * Selects up to `maxCount` items from `groups`, in their original order.
- * No group gets a second item before every group has its first.
+ * Every group's first item is taken first, then a few that pass `isPreferred`, then the rest.
  */
-export function selectAcrossGroups(groups, maxCount) {
+export function selectAcrossGroups(groups, maxCount, isPreferred) {
+  const rounds = [
+    groups.flatMap((group) => group.slice(0, 1)),
+    ...listRounds(
+      groups.map((group) =>
+        group.filter(isPreferred).slice(0, MAX_PREFERRED_COUNT),
+      ),
+    ),
+    ...listRounds(groups),
+  ];
   const selected = new Set();
-  for (const round of listRounds(groups)) {
-    for (const item of sampleEvenly(round, maxCount - selected.size)) {
+  for (const round of rounds) {
+    const remainingItems = round.filter((item) => !selected.has(item));
+    for (const item of sampleEvenly(remainingItems, maxCount - selected.size)) {
       selected.add(item);
     }
   }
