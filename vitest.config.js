@@ -24,6 +24,8 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     // Every file starts a server and a database of its own, so they can share loaded modules.
     isolate: false,
+    // Node runs the server's own modules, as in production, and faster than Vite's transform does.
+    server: { deps: { external: [/\/(apps\/server|packages\/rules)\/src\//] } },
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -27,7 +27,7 @@ export async function buildRequest(route, couple, server) {
   return { method, pattern, sender: couple.alex, ...request };
 }
 
-export function getRequestPath({ pattern, params, query, signedUrl }) {
+function getRequestPath({ pattern, params, query, signedUrl }) {
   if (signedUrl) return signedUrl.slice(new URL(signedUrl).origin.length);
   const path = pattern.replace(/:(\w+)/g, (_match, name) =>
     encodeURIComponent(params[name]),

@@ -58,8 +58,7 @@ async function checkBodyFields(request, schema) {
 async function checkQueryFields(request) {
   const query = Object.fromEntries(new URLSearchParams(request.query));
   const schema = await findSchema(request, query);
-  const names = Object.keys({ ...query, ...schema?.fields });
-  for (const name of new Set([...names, "cursor", "q"])) {
+  for (const name of Object.keys({ ...query, ...schema?.fields })) {
     for (const value of BOUNDARY_STRINGS) {
       await expectNoServerError({
         ...request,
@@ -83,6 +82,12 @@ async function checkCursorFields(request) {
   );
 
   expect((await sendRequest(buildPageRequest(validValues))).status).toBe(200);
+  for (const cursor of [...BOUNDARY_STRINGS, encodeCursor(null)]) {
+    await expectNoServerError({
+      ...request,
+      query: { ...request.query, cursor },
+    });
+  }
   for (const name of Object.keys(fields)) {
     for (const value of BOUNDARY_VALUES) {
       await expectNoServerError(

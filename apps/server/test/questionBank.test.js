@@ -20,21 +20,26 @@ function listCombinations(items, size) {
   );
 }
 
-/** The pairs of texts whose word sets have a Jaccard index above MAX_WORD_OVERLAP. */
+function computeJaccardIndex(firstSet, secondSet) {
+  let sharedCount = 0;
+  for (const word of firstSet) sharedCount += Number(secondSet.has(word));
+  return sharedCount / (firstSet.size + secondSet.size - sharedCount);
+}
+
 function listNearDuplicates(items) {
   const entries = items.map((item) => ({
     text: item.text,
-    words: [...new Set(listWords(item))],
+    words: new Set(listWords(item)),
   }));
-  return listCombinations(entries, 2)
-    .filter(([first, second]) => {
-      const sharedCount = first.words.filter((word) =>
-        second.words.includes(word),
-      ).length;
-      const totalCount = first.words.length + second.words.length - sharedCount;
-      return sharedCount / totalCount > MAX_WORD_OVERLAP;
-    })
-    .map((pair) => pair.map(({ text }) => text));
+  return entries.flatMap((first, index) =>
+    entries
+      .slice(index + 1)
+      .filter(
+        (second) =>
+          computeJaccardIndex(first.words, second.words) > MAX_WORD_OVERLAP,
+      )
+      .map((second) => [first.text, second.text]),
+  );
 }
 
 describe.each([

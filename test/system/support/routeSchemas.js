@@ -22,7 +22,9 @@ export function listFieldPaths(schema) {
   const children = schema.innerType
     ? [[0, schema.innerType]]
     : Object.entries(schema.fields ?? {});
-  return children.flatMap(([key, child]) => [
+  // Siblings that share one schema, such as the quiz's answers, are listed once.
+  const keysBySchema = new Map(children.map(([key, child]) => [child, key]));
+  return [...keysBySchema].flatMap(([child, key]) => [
     [key],
     ...listFieldPaths(child).map((path) => [key, ...path]),
   ]);

@@ -10,7 +10,7 @@ import {
   loadPrivateChoices,
 } from "#api/questions/pickerContext";
 import { QUESTIONS } from "#api/questions/questionBank";
-import { isSuitable } from "#api/questions/suitability";
+import { createSuitabilityFilter } from "#api/questions/suitability";
 import { createConflictError } from "#utils/errors";
 import { publishToCouple } from "#utils/events";
 
@@ -39,9 +39,11 @@ export async function swapUnsuitableQuestions(
     ORDER BY date`);
   if (openDays.length === 0) return [];
 
-  const choices = await loadPrivateChoices(tx, viewer);
+  const isSuitable = createSuitabilityFilter(
+    await loadPrivateChoices(tx, viewer),
+  );
   const dates = openDays
-    .filter((day) => !isSuitable(getQuestionTraits(day.questionId), choices))
+    .filter((day) => !isSuitable(getQuestionTraits(day.questionId)))
     .map((day) => day.date);
   if (dates.length > 0) {
     await issueDays(tx, viewer, dates);

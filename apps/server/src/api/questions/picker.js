@@ -1,6 +1,6 @@
 import { addDays } from "@twomorrow/rules";
 import { FREE_WRITING_QUESTION } from "#api/questions/questionBank";
-import { isSuitable } from "#api/questions/suitability";
+import { createSuitabilityFilter } from "#api/questions/suitability";
 import { computeWeights } from "#api/questions/weights";
 
 const REPEAT_INTERVAL_DAY_COUNT = 180;
@@ -27,12 +27,14 @@ const OWN_QUESTION_PROBABILITY = 0.5;
 /** The hard filters, which are never relaxed. */
 function listAllowedQuestions(bank, context) {
   const cutoffDate = addDays(context.date, -REPEAT_INTERVAL_DAY_COUNT);
-  const wasShownRecently = ({ id }) => context.shownDates.get(id) >= cutoffDate;
+  const wasShownRecently = ({ id }) =>
+    context.shownDates.has(id) && context.shownDates.get(id) >= cutoffDate;
+  const isSuitable = createSuitabilityFilter(context);
   return bank.filter(
     (question) =>
       (context.premium || !question.premium) &&
       !wasShownRecently(question) &&
-      isSuitable(question, context),
+      isSuitable(question),
   );
 }
 
@@ -82,8 +84,8 @@ function sampleQuestion(bank, context, random) {
 
 /** Picks a day's question for a PickerContext. `random()` returns a number in [0, 1). */
 export function pickQuestion(bank, context, random) {
-  const ownQuestion = context.ownQuestions.find((question) =>
-    isSuitable(question, context),
+  const ownQuestion = context.ownQuestions.find(
+    createSuitabilityFilter(context),
   );
   if (ownQuestion && random() < OWN_QUESTION_PROBABILITY) return ownQuestion;
   return (

@@ -30,7 +30,7 @@ async function listCoupleFlags(db, viewer) {
   }));
 }
 
-/** Both partners' private choices: the part of a PickerContext that `isSuitable` reads. */
+/** Both partners' private choices: the part of a PickerContext for `createSuitabilityFilter`. */
 export async function loadPrivateChoices(db, viewer) {
   return {
     flags: await listCoupleFlags(db, viewer),

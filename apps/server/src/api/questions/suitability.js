@@ -3,15 +3,14 @@ import { hasAvoidedTopic } from "@twomorrow/rules";
 const MAX_LOW_MOOD = 2;
 
 /**
- * The hard filters that follow from the partners' private choices. They also apply to an issued
- * question until somebody answers it.
+ * Returns the predicate for the hard filters that follow from the partners' private choices. They
+ * also apply to an issued question until somebody answers it.
  */
-export function isSuitable(question, { flags, avoidedTopics, mood }) {
-  const isFlagged = flags.some((flag) => flag.question.id === question.id);
+export function createSuitabilityFilter({ flags, avoidedTopics, mood }) {
+  const flaggedIds = new Set(flags.map(({ question }) => question.id));
   const isMoodLow = mood !== null && mood <= MAX_LOW_MOOD;
-  return (
-    !isFlagged &&
+  return (question) =>
+    !flaggedIds.has(question.id) &&
     !hasAvoidedTopic(question, avoidedTopics) &&
-    !(isMoodLow && question.intensity > 1)
-  );
+    !(isMoodLow && question.intensity > 1);
 }
