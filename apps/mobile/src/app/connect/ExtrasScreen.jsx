@@ -2,7 +2,6 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { FilmCard } from "#components/Film/FilmCard";
 import { StickerAlbum } from "#components/Stickers/StickerAlbum";
 import { Card } from "#components/ui/Card";
-import { QueryBoundary } from "#components/ui/QueryBoundary";
 import { RouteRow } from "#components/ui/RouteRow";
 import { Screen } from "#components/ui/Screen";
 import { useStickers } from "#hooks/useStickers";
@@ -11,9 +10,7 @@ export default function ExtrasScreen() {
   const stickerQuery = useStickers();
   return (
     <Screen title="Extras" back refreshing={stickerQuery.isRefetching}>
-      <QueryBoundary query={stickerQuery}>
-        {({ stickers }) => <StickerAlbum stickers={stickers} />}
-      </QueryBoundary>
+      <StickerAlbum query={stickerQuery} />
       <FilmCard />
       <Card>
         <RouteRow

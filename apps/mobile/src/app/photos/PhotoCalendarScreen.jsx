@@ -5,14 +5,16 @@ import { Card } from "#components/ui/Card";
 import { MonthCalendar } from "#components/ui/MonthCalendar";
 import { QueryFallback } from "#components/ui/QueryFallback";
 import { Screen } from "#components/ui/Screen";
-import { Skeleton } from "#components/ui/Skeleton";
+import { SkeletonCards } from "#components/ui/SkeletonCards";
 import { useCouple } from "#hooks/useCouple";
+import { useIsNarrow } from "#hooks/useIsNarrow";
 import { useCoupleDate, usePhotoMonth } from "#hooks/usePhotoDays";
 import { isPeriodInRange } from "#utils/months";
 
 export default function PhotoCalendarScreen({ navigation }) {
   const { pairedOn } = useCouple();
   const coupleDate = useCoupleDate();
+  const isNarrow = useIsNarrow();
   const [month, setMonth] = useState(coupleDate.slice(0, 7));
   const { query, getDay } = usePhotoMonth(month);
   // Empty cells would look like lost photos when the month merely failed to load.
@@ -35,7 +37,12 @@ export default function PhotoCalendarScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Photo calendar" back refreshing={query.isFetching}>
+    <Screen
+      className={isNarrow && "px-1"}
+      title="Photo calendar"
+      back
+      refreshing={query.isFetching}
+    >
       <Card className="p-2">
         <MonthCalendar
           month={month}
@@ -43,15 +50,13 @@ export default function PhotoCalendarScreen({ navigation }) {
           min={pairedOn}
           max={coupleDate}
           renderDay={renderDay}
+          gridClassName={isNarrow && "-mx-2"}
         />
       </Card>
       {query.data ? (
         <PhotoMonthSummary days={query.data.days} onOpenDay={openDay} />
       ) : (
-        <QueryFallback
-          query={query}
-          skeleton={<Skeleton className="h-19 rounded-card" />}
-        />
+        <QueryFallback query={query} skeleton={<SkeletonCards count={1} />} />
       )}
     </Screen>
   );

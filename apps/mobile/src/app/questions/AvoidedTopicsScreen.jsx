@@ -19,28 +19,30 @@ export default function AvoidedTopicsScreen() {
     <Screen back title="Topics to avoid" refreshing={query.isRefetching}>
       <QueryBoundary query={query}>
         {() => (
-          <Card>
-            <Text variant="heading" role="heading">
-              Anything you’d rather not be asked about?
+          <>
+            <Card>
+              <Text variant="heading" role="heading">
+                Anything you’d rather not be asked about?
+              </Text>
+              <Text className="-mt-1 text-muted">
+                What you pick stays out of your questions, games and ideas.
+              </Text>
+              <ChoiceChips
+                label="Topics to avoid"
+                hideLabel
+                multiple
+                options={TOPIC_OPTIONS}
+                value={preferences.avoidedTopics}
+                onChange={setAvoidedTopics}
+              />
+            </Card>
+            <Text variant="caption" className="px-1">
+              You and {partner.name} each have your own list. Both lists count,
+              and neither of you can see or change the other’s.
             </Text>
-            <Text className="-mt-1 text-muted">
-              What you pick stays out of your questions, games and ideas.
-            </Text>
-            <ChoiceChips
-              label="Topics to avoid"
-              hideLabel
-              multiple
-              options={TOPIC_OPTIONS}
-              value={preferences.avoidedTopics}
-              onChange={setAvoidedTopics}
-            />
-          </Card>
+          </>
         )}
       </QueryBoundary>
-      <Text variant="caption" className="px-1">
-        You and {partner.name} each have your own list. Both lists count, and
-        neither of you can see or change the other’s.
-      </Text>
     </Screen>
   );
 }

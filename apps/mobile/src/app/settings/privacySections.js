@@ -52,7 +52,7 @@ export const PRIVACY_SECTIONS = [
       },
       {
         icon: KeyRound,
-        title: "What its operator could read",
+        title: "What those who run it could read",
         text: "The server holds the key, so that it can show you your things. Someone with both its database and that key could read them. A copy of the database or the files alone shows nothing that is sealed.",
       },
     ],

@@ -4,16 +4,16 @@ import { MediaThumbnail } from "#components/Media/MediaThumbnail";
 import { PhotoSourceSheet } from "#components/Media/PhotoSourceSheet";
 import { Chip } from "#components/ui/Chip";
 import { Field } from "#components/ui/Field";
-import { useServices } from "#hooks/useServices";
+import { useReleaseFile } from "#hooks/useReleaseFile";
 
 export function CapsulePhotoField({ label, value, onChange, error }) {
-  const { files } = useServices();
+  const releaseFile = useReleaseFile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 
   async function replacePhoto(file) {
     onChange(file);
-    if (value) await files.remove(value);
+    if (value) await releaseFile(value);
   }
 
   return (

@@ -5,6 +5,7 @@ import { Icon } from "#components/ui/Icon";
 import { ListRow } from "#components/ui/ListRow";
 import { useShowCapsule } from "#hooks/useCapsuleWrites";
 import { useCouple } from "#hooks/useCouple";
+import { useIsNarrow } from "#hooks/useIsNarrow";
 import { useMe } from "#hooks/useMe";
 import { canTapCapsule, getCapsuleStatus } from "#utils/capsules";
 import { formatDayMonth } from "#utils/format";
@@ -15,7 +16,10 @@ const STATUS_ICONS = { sealed: Lock, awaitingPartner: Hourglass };
 export function CapsuleRow({ capsule, today }) {
   const { partner } = useCouple();
   const showCapsule = useShowCapsule();
+  const isNarrow = useIsNarrow();
   const status = getCapsuleStatus(capsule, useMe().id);
+  const canTap = canTapCapsule(status);
+  const hasRoomForIcon = !(canTap && isNarrow);
   const dateText = formatDayMonth(capsule.openOn, today);
   const subtitles = {
     unsent: `For ${dateText} · not sent yet`,
@@ -30,16 +34,13 @@ export function CapsuleRow({ capsule, today }) {
   );
   return (
     <ListRow
-      icon={CAPSULE_TYPES[capsule.type].icon}
+      icon={hasRoomForIcon && CAPSULE_TYPES[capsule.type].icon}
       title={getCapsuleTitle(capsule, partner)}
+      titleLineCount={2}
       subtitle={subtitles[status]}
       onPress={() => showCapsule(capsule)}
       trailing={
-        canTapCapsule(status) ? (
-          <OpenCapsuleButton id={capsule.id} small />
-        ) : (
-          statusIcon
-        )
+        canTap ? <OpenCapsuleButton id={capsule.id} small /> : statusIcon
       }
     />
   );

@@ -8,7 +8,7 @@ import { Button } from "#components/ui/Button";
 import { Field } from "#components/ui/Field";
 import { IconButton } from "#components/ui/IconButton";
 import { Sheet } from "#components/ui/Sheet";
-import { useServices } from "#hooks/useServices";
+import { useReleaseFile } from "#hooks/useReleaseFile";
 import { useTw } from "#hooks/useTw";
 import { useVoiceRecording } from "#hooks/useVoiceRecording";
 import { confirmAction } from "#utils/confirm";
@@ -17,7 +17,7 @@ import { isLocalFile } from "#utils/media/mediaSource";
 /** A voice note field. It records in a sheet, so that the form cannot be saved or left meanwhile. */
 export function VoiceRecorder({ label, value, onChange, error, hint }) {
   const tw = useTw();
-  const { files } = useServices();
+  const releaseFile = useReleaseFile();
   const { recorder, isRecording, toggleRecording } =
     useVoiceRecording(onChange);
 
@@ -29,7 +29,7 @@ export function VoiceRecorder({ label, value, onChange, error, hint }) {
     });
     if (!isConfirmed) return;
     onChange(null);
-    if (isLocalFile(value)) await files.remove(value);
+    if (isLocalFile(value)) await releaseFile(value);
   }
 
   return (

@@ -4,6 +4,7 @@ import { Card } from "#components/ui/Card";
 import { IconTile } from "#components/ui/IconTile";
 import { Screen } from "#components/ui/Screen";
 import { Text } from "#components/ui/Text";
+import { useIsNarrow } from "#hooks/useIsNarrow";
 import { useTw } from "#hooks/useTw";
 
 /** One question on a card, with the submit button of `form` pinned below. */
@@ -17,6 +18,7 @@ export function FormStep({
   ...screenProps
 }) {
   const tw = useTw();
+  const isNarrow = useIsNarrow();
   return (
     <Screen
       back
@@ -32,7 +34,11 @@ export function FormStep({
       <Card className="gap-4 py-5">
         <View style={tw("flex-row items-center gap-3")}>
           <IconTile icon={icon} />
-          <Text variant="heading" role="heading" className="flex-1">
+          <Text
+            variant={isNarrow ? "subheading" : "heading"}
+            role="heading"
+            className="flex-1"
+          >
             {heading}
           </Text>
         </View>

@@ -2,16 +2,13 @@ import { InviteActions } from "#components/Pairing/InviteActions";
 import { InviteCard } from "#components/Pairing/InviteCard";
 import { Button } from "#components/ui/Button";
 import { QueryBoundary } from "#components/ui/QueryBoundary";
-import { Skeleton } from "#components/ui/Skeleton";
+import { SkeletonCards } from "#components/ui/SkeletonCards";
 import { useInvite } from "#hooks/useInvite";
 
 export function InvitePane() {
   const { query, isValid, isRenewing, renewInvite } = useInvite();
   return (
-    <QueryBoundary
-      query={query}
-      skeleton={<Skeleton className="h-60 rounded-card" />}
-    >
+    <QueryBoundary query={query} skeleton={<SkeletonCards count={2} />}>
       {(invite) => (
         <>
           <InviteCard

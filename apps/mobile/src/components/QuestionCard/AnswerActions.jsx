@@ -9,6 +9,7 @@ import { Text } from "#components/ui/Text";
 import { Touchable } from "#components/ui/Touchable";
 import { useAnswerDraft } from "#hooks/useAnswerDraft";
 import { useGoDeeper } from "#hooks/useGoDeeper";
+import { useIsNarrow } from "#hooks/useIsNarrow";
 import { useTw } from "#hooks/useTw";
 
 function EditChip({ day }) {
@@ -40,12 +41,20 @@ function GoDeeperChip({ day }) {
 
 function PastQuestionsLink() {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       className="ml-auto justify-center"
       onPress={() => navigation.navigate("PastQuestions")}
     >
-      <Text className="font-bold text-caption text-accent">Past questions</Text>
+      <Text
+        className={[
+          "font-bold text-accent",
+          isNarrow ? "text-label" : "text-caption",
+        ]}
+      >
+        Past questions
+      </Text>
     </Touchable>
   );
 }

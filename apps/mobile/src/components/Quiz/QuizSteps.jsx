@@ -26,7 +26,7 @@ export function QuizSteps({ quiz }) {
       <Button
         label="Previous"
         variant="soft"
-        className="flex-1"
+        className="flex-1 border border-line bg-card"
         disabled={index === 0}
         onPress={() => moveBy(-1)}
       />
@@ -34,7 +34,7 @@ export function QuizSteps({ quiz }) {
         <Button
           label="Next"
           variant="soft"
-          className="flex-1"
+          className="flex-1 border border-line bg-card"
           disabled={!canMoveForward}
           onPress={() => moveBy(1)}
         />

@@ -26,7 +26,7 @@ export function RoundCard({ query }) {
     <Card>
       <Section
         title="Never have I ever"
-        className="gap-1"
+        className={query.data && "gap-1"}
         action={
           <IconButton
             icon={History}

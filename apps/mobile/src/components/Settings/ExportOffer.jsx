@@ -9,7 +9,7 @@ export function ExportOffer() {
         Take a copy first
       </Text>
       <Text className="text-muted">
-        This is your last chance to save everything you two made together.
+        Save everything you two made together, while you can still open it.
       </Text>
       <ExportButton label="Export everything" variant="soft" />
     </Card>

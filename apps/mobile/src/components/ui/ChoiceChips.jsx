@@ -7,18 +7,22 @@ import { Touchable } from "#components/ui/Touchable";
 import { useTw } from "#hooks/useTw";
 import { playSelectionHaptic } from "#utils/haptics";
 
-function Choice({ label, icon, checked, ...props }) {
+function Choice({ label, icon, checked, multiple, ...props }) {
   const color = checked ? "on-brand" : "accent";
+  const shownIcon = multiple && checked ? Check : icon;
   return (
     <Touchable
+      role={multiple ? "checkbox" : "radio"}
       aria-checked={checked}
       className={[
         "min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-4 py-1",
         checked ? "bg-brand" : "bg-soft",
+        // The tick replaces padding, so that no chip moves under the thumb.
+        multiple && !icon && (checked ? "px-[10px]" : "px-[21px]"),
       ]}
       {...props}
     >
-      {icon && <Icon icon={icon} color={color} size={16} />}
+      {shownIcon && <Icon icon={shownIcon} color={color} size={16} />}
       <Text className={["shrink font-bold text-caption", `text-${color}`]}>
         {label}
       </Text>
@@ -62,9 +66,9 @@ export function ChoiceChips({
           return (
             <Choice
               key={String(option.value)}
-              role={multiple ? "checkbox" : "radio"}
+              multiple={multiple}
               label={option.label}
-              icon={multiple && checked ? Check : option.icon}
+              icon={option.icon}
               checked={checked}
               disabled={disabled}
               onPress={() => selectOption(option)}

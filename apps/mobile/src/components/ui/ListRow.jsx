@@ -9,6 +9,7 @@ import { useTw } from "#hooks/useTw";
 
 export function ListRow({
   title,
+  titleLineCount,
   subtitle,
   icon,
   leading,
@@ -31,7 +32,11 @@ export function ListRow({
       >
         {icon ? <IconTile icon={icon} danger={danger} /> : leading}
         <View style={tw("flex-1")}>
-          <Text variant="strong" className={danger && "text-error"}>
+          <Text
+            variant="strong"
+            numberOfLines={titleLineCount}
+            className={danger && "text-error"}
+          >
             {title}
           </Text>
           {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}

@@ -3,6 +3,7 @@ import { Button } from "#components/ui/Button";
 import { QueryFallback } from "#components/ui/QueryFallback";
 import { Spinner } from "#components/ui/Spinner";
 import { useScrollProps } from "#hooks/useScrollProps";
+import { useStableCallback } from "#hooks/useStableCallback";
 import { useTw } from "#hooks/useTw";
 
 function NextPageStatus({ query }) {
@@ -26,10 +27,16 @@ export function PagedList({
   empty,
   skeleton,
   className,
+  onViewableItemsChanged,
   ...listProps
 }) {
   const tw = useTw();
   const scrollProps = useScrollProps(className);
+  // FlatList rejects a handler whose identity changes.
+  const handleViewableItemsChanged = useStableCallback((change) => {
+    query.setVisibleItem?.(change.viewableItems[0]?.item);
+    onViewableItemsChanged?.(change);
+  });
 
   return (
     <FlatList
@@ -37,6 +44,7 @@ export function PagedList({
       keyExtractor={(item) => item.id}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={handleViewableItemsChanged}
       windowSize={7}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={tw("gap-3")}

@@ -38,7 +38,7 @@ export function QueryFallback({
       <Notice
         icon={CloudOff}
         title="This needs network"
-        message="It will load as soon as you’re back online."
+        message="It will be here as soon as you’re back online."
       />
     );
   }

@@ -1,9 +1,12 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { useThemeColors } from "#hooks/useThemeColors";
 
-export function Spinner({ color = "accent", ...props }) {
+export function Spinner({ color = "accent", size, ...props }) {
   const colors = useThemeColors();
   return (
-    <ActivityIndicator aria-label="Loading" color={colors[color]} {...props} />
+    // On a phone, ActivityIndicator ignores aria-* props.
+    <View accessible role="progressbar" aria-label="Loading" {...props}>
+      <ActivityIndicator aria-hidden color={colors[color]} size={size} />
+    </View>
   );
 }

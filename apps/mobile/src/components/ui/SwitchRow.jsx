@@ -23,11 +23,11 @@ export function SwitchRow({
       tabIndex={-1}
       trailing={
         <Switch
-          aria-label={title}
+          // On a phone, Switch ignores aria-label.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-
           thumbColor={colors.white}
           activeThumbColor={colors.white}
           trackColor={{ false: colors.outline, true: colors.brand }}
