@@ -91,3 +91,23 @@ test("a recorded voice note is sealed, and plays on its day", async ({
     "0",
   );
 });
+
+test("a form scrolls back to a date that is missing", async ({
+  couple,
+  openPhone,
+}) => {
+  const alex = await openPhone(couple.alex, {
+    viewport: { width: 320, height: 440 },
+  });
+  const { page } = alex;
+  await alex.openTab("Connect");
+  await pressButton(page, "Seal a capsule");
+  await page.getByLabel("Your letter").fill(NOTE);
+  await page.getByText(`${NOTE.length} /`).scrollIntoViewIfNeeded();
+  await expect(page.getByText("Opens on")).not.toBeInViewport();
+
+  await pressButton(page, "Seal capsule");
+
+  await expect(page.getByText("Opens on")).toBeInViewport();
+  await expect(page.getByRole("alert")).toBeInViewport();
+});

@@ -67,6 +67,17 @@ test("signing out everywhere else ends the other phone’s session at once", asy
   await expect(page.getByText("not signed in anywhere else")).toBeVisible();
 });
 
+test("a picked topic is avoided", async ({ alex: { page, api } }) => {
+  await pressButton(page, "Topics to avoid");
+
+  await page.getByRole("checkbox", { name: "Money" }).click();
+
+  await expect
+    .poll(() => api.get("/preferences"))
+    .toMatchObject({ avoidedTopics: ["money"] });
+  await checkScreen(page, "avoided-topics");
+});
+
 test("the privacy screen says what the operator could read", async ({
   alex: { page },
 }) => {

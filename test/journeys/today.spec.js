@@ -37,9 +37,12 @@ test("acceptance 3: after one answer the card is waiting", async ({
 });
 
 test("acceptance 4: the second answer unlocks both and adds to the streak", async ({
-  alex,
+  couple,
+  openPhone,
   sam,
 }) => {
+  // Motion is on, so that a console error from the reveal's animations fails the journey.
+  const alex = await openPhone(couple.alex, { reducedMotion: "no-preference" });
   await sendAnswer(alex.page, ALEX_ANSWER);
   await expect(alex.page.getByText("0 days", { exact: true })).toBeVisible();
 
@@ -50,6 +53,9 @@ test("acceptance 4: the second answer unlocks both and adds to the streak", asyn
     await expect(page.getByText(ALEX_ANSWER)).toBeVisible();
     await expect(page.getByText(SAM_ANSWER)).toBeVisible();
   }
+  await pressButton(sam.page, "80 harmony");
+  await expect(sam.page.getByText("60 of 60")).toBeVisible();
+  await checkScreen(sam.page, "harmony");
 });
 
 test("acceptance 5: a question flagged “not for us” stays away for 30 days", async ({

@@ -9,7 +9,9 @@ import { checkScreen } from "./checkScreen.js";
 export async function checkLoadStates(phone, { name, path, openScreen }) {
   const { page } = phone;
   const isApiPath = (url) => url.pathname === path;
-  const offlineNotice = page.getByRole("heading", { name: "needs network" });
+  const offlineNotice = page
+    .getByText("This needs network")
+    .filter({ visible: true });
   const retryButton = getButton(page, "Retry").first();
   let releaseRequests;
   const release = new Promise((resolve) => (releaseRequests = resolve));
