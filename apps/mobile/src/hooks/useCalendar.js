@@ -2,6 +2,7 @@ import { useQueries } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useApi } from "#hooks/useApi";
 import { usePendingWrites } from "#hooks/usePendingWrites";
+import { fetchBody } from "#utils/apiClient";
 import { getMonthRange, groupByDate } from "#utils/calendar/days";
 import { applyCalendarWrites } from "#utils/calendar/eventWrites";
 import { addMonths } from "#utils/months";
@@ -11,13 +12,8 @@ const EMPTY_CALENDAR = { events: [], occurrences: [] };
 function buildMonthQuery(api, month) {
   return {
     queryKey: ["events", month],
-    async queryFn({ signal }) {
-      const { data } = await api.get("/events", {
-        params: getMonthRange(month),
-        signal,
-      });
-      return data;
-    },
+    queryFn: ({ signal }) =>
+      fetchBody(api, "/events", { params: getMonthRange(month), signal }),
   };
 }
 

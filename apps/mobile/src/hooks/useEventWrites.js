@@ -3,16 +3,6 @@ import { useOutbox } from "#hooks/useOutbox";
 import { useRecordWrites } from "#hooks/useRecordWrites";
 import { useServices } from "#hooks/useServices";
 
-function describeWrite(kind, { id, title }) {
-  return {
-    kind,
-    label: "Event",
-    text: title,
-    resources: ["events"],
-    recordKey: id,
-  };
-}
-
 export function useEventWrites() {
   const outbox = useOutbox();
   const { clock } = useServices();
@@ -29,18 +19,16 @@ export function useEventWrites() {
 
   // `meta` lets a month that the event moves into show it before the server replies.
   function updateRecord(event, changes) {
-    return outbox.submit({
-      ...describeWrite("event", { ...event, ...changes }),
-      method: "PATCH",
-      url: `/events/${event.id}`,
-      body: changes,
-      meta: event,
-    });
+    return writes.updateRecord(event, changes, event);
   }
 
   function enqueueSkipWrite(method, { event, ...times }, waitsFor) {
     return outbox.enqueue({
-      ...describeWrite("eventSkip", event),
+      kind: "eventSkip",
+      label: "Event",
+      text: event.title,
+      resources: ["events"],
+      recordKey: event.id,
       waitsFor,
       method,
       url: `/events/${event.id}/skips/${times.date}`,

@@ -2,6 +2,7 @@ import { useApiQuery } from "#hooks/useApiQuery";
 import { usePagedQuery } from "#hooks/usePagedQuery";
 import { usePendingWrites } from "#hooks/usePendingWrites";
 import { applyDepositWrite, applyGoalWrite } from "#utils/goalWrites";
+import { findById } from "#utils/recordLists";
 
 const GOAL_WRITE_KINDS = ["goal", "deposit", "goalCelebration"];
 
@@ -22,16 +23,17 @@ export function useGoals() {
 
 /** Takes the goal from the cached list, and fetches it only when no loaded page holds it. */
 export function useGoal(id) {
-  const listedGoal = useGoals().goals.find((goal) => goal.id === id);
+  const listedGoal = findById(useGoals().goals, id);
   const query = useApiQuery({
     queryKey: ["goals", id],
     url: `/goals/${id}`,
     enabled: !listedGoal,
   });
-  const fetchedGoal = usePendingWrites(GOAL_WRITE_KINDS)
-    .reduce(applyGoalWrite, query.isSuccess ? [query.data] : [])
-    .find((goal) => goal.id === id);
-  return { query, goal: listedGoal ?? fetchedGoal };
+  const fetchedGoals = usePendingWrites(GOAL_WRITE_KINDS).reduce(
+    applyGoalWrite,
+    query.isSuccess ? [query.data] : [],
+  );
+  return { query, goal: listedGoal ?? findById(fetchedGoals, id) };
 }
 
 export function useDeposits(goalId) {

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from "@twomorrow/rules";
-import { lightFormat } from "date-fns/lightFormat";
 import { useEffect, useState } from "react";
 import { useIsForeground } from "#hooks/useIsForeground";
 import { useServices } from "#hooks/useServices";
+import { formatLocalDate } from "#utils/format";
 
 /** The current time, renewed at each multiple of `intervalMs` and on returning to the foreground. */
 export function useNow(intervalMs = MINUTE_MS) {
@@ -26,5 +26,5 @@ export function useNow(intervalMs = MINUTE_MS) {
 
 /** Today's date on this phone, as YYYY-MM-DD. */
 export function useLocalDate() {
-  return lightFormat(useNow(), "yyyy-MM-dd");
+  return formatLocalDate(useNow());
 }

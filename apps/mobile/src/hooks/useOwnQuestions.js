@@ -1,19 +1,15 @@
 import { useApiQuery } from "#hooks/useApiQuery";
-import { useOutbox } from "#hooks/useOutbox";
 import { usePendingWrites } from "#hooks/usePendingWrites";
+import { useRecordWrites } from "#hooks/useRecordWrites";
 import { createId } from "#utils/createId";
 import { applyRecordWrite } from "#utils/outbox/applyRecordWrite";
 
-const WRITE_DEFAULTS = {
-  kind: "ownQuestion",
-  label: "Your own question",
-  resources: ["ownQuestions"],
-};
+const WRITE_KIND = "ownQuestion";
 
 /** The user's own questions that have not been asked yet. */
 export function useOwnQuestions() {
   const query = useApiQuery({ queryKey: ["ownQuestions"], url: "/questions" });
-  const questions = usePendingWrites(WRITE_DEFAULTS.kind).reduce(
+  const questions = usePendingWrites(WRITE_KIND).reduce(
     applyRecordWrite,
     query.data?.questions ?? [],
   );
@@ -21,26 +17,15 @@ export function useOwnQuestions() {
 }
 
 export function useOwnQuestionWrites() {
-  const outbox = useOutbox();
-
-  function submitWrite(id, write) {
-    return outbox.submit({
-      ...WRITE_DEFAULTS,
-      recordKey: id,
-      url: `/questions/${id}`,
-      text: write.body?.text,
-      ...write,
-    });
-  }
-
+  const writes = useRecordWrites({
+    kind: WRITE_KIND,
+    label: "Your own question",
+    resource: "ownQuestions",
+    url: "/questions",
+  });
   return {
-    addQuestion(text) {
-      const body = { id: createId(), text };
-      const request = { method: "POST", url: "/questions", body };
-      return submitWrite(body.id, { ...request, isCreate: true });
-    },
-    editQuestion: (id, text) =>
-      submitWrite(id, { method: "PATCH", body: { text } }),
-    deleteQuestion: (id) => submitWrite(id, { method: "DELETE" }),
+    addQuestion: (text) => writes.createRecord({ id: createId(), text }),
+    editQuestion: (id, text) => writes.updateRecord({ id }, { text }),
+    deleteQuestion: (id) => writes.deleteRecord({ id }),
   };
 }

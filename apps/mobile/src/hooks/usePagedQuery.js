@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useApi } from "#hooks/useApi";
+import { fetchBody } from "#utils/apiClient";
 import { listPageItems } from "#utils/pageWindow";
 import { TRANSIENT_QUERY_OPTIONS } from "#utils/queryPersistence";
 
@@ -23,18 +24,13 @@ export function usePagedQuery({
   ...options
 }) {
   const api = useApi();
-
-  async function fetchPage({ pageParam: { cursor }, signal }) {
-    const { data } = await api.get(url, {
-      params: { ...params, cursor },
-      signal,
-    });
-    return data;
-  }
-
   const query = useInfiniteQuery({
-    queryFn: (context) =>
-      findCachedPage?.(context.pageParam) ?? fetchPage(context),
+    queryFn: ({ pageParam, signal }) =>
+      findCachedPage?.(pageParam) ??
+      fetchBody(api, url, {
+        params: { ...params, cursor: pageParam.cursor },
+        signal,
+      }),
     initialPageParam: { index: 0, cursor: null },
     getNextPageParam,
     select: useCallback(({ pages }) => listPageItems(pages, field), [field]),

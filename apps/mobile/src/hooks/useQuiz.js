@@ -16,7 +16,7 @@ function applyQuizWrite(quiz, { method, body }) {
   return { ...quiz, myAnswers: { ...quiz.myAnswers, ...body.answers } };
 }
 
-/** The query for the viewer's progress, with queued answers laid over its data. */
+/** The query for the viewer's progress, with pending writes applied to its data. */
 export function useQuiz() {
   const query = useApiQuery({ queryKey: ["quiz"], url: "/quiz" });
   const writes = usePendingWrites(QUIZ_WRITE.kind);

@@ -1,8 +1,5 @@
 import { useApiQuery } from "#hooks/useApiQuery";
-import { useOutbox } from "#hooks/useOutbox";
-import { usePendingWrites } from "#hooks/usePendingWrites";
-
-const WRITE_KIND = "stickerView";
+import { useSeenWrites } from "#hooks/useSeenWrites";
 
 // Only an award is announced by an event, so progress is read again each time it is shown.
 export function useStickers() {
@@ -15,25 +12,14 @@ export function useStickers() {
 
 /** The first earned sticker whose celebration the viewer has not dismissed, if there is one. */
 export function useUnseenSticker() {
-  const outbox = useOutbox();
-  const dismissedCodes = usePendingWrites(WRITE_KIND).map(
-    ({ recordKey }) => recordKey,
-  );
+  const { seenIds, markSeen } = useSeenWrites({
+    kind: "stickerSeen",
+    label: "New sticker",
+    resource: "stickers",
+    url: "/stickers",
+  });
   const sticker = useStickers().data?.stickers.find(
-    ({ code, earnedOn, seen }) =>
-      earnedOn && !seen && !dismissedCodes.includes(code),
+    ({ code, earnedOn, seen }) => earnedOn && !seen && !seenIds.includes(code),
   );
-
-  function markSeen() {
-    outbox.enqueue({
-      kind: WRITE_KIND,
-      label: "New sticker",
-      method: "PUT",
-      url: `/stickers/${sticker.code}/seen`,
-      resources: ["stickers"],
-      recordKey: sticker.code,
-    });
-  }
-
-  return { sticker, markSeen };
+  return { sticker, markSeen: () => markSeen(sticker.code) };
 }

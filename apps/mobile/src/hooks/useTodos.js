@@ -17,7 +17,7 @@ export function useTodoQuery() {
   return usePagedQuery({ queryKey: ["todos"], url: "/todos", field: "todos" });
 }
 
-/** The cached list with the queued writes laid over it. */
+/** The loaded to-dos with pending writes applied. */
 export function useTodos() {
   const query = useTodoQuery();
   const writes = usePendingWrites(TODO_WRITE_KIND);

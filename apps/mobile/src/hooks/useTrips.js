@@ -2,10 +2,11 @@ import { useMemo } from "react";
 import { usePagedQuery } from "#hooks/usePagedQuery";
 import { usePendingWrites } from "#hooks/usePendingWrites";
 import { applyRecordWrite } from "#utils/outbox/applyRecordWrite";
+import { sortDescending } from "#utils/recordLists";
 
 // The server's order, so that a trip keeps its position when it syncs.
-function compareTrips(first, second) {
-  return first.start + first.id < second.start + second.id ? 1 : -1;
+function getSortKey({ start, id }) {
+  return start + id;
 }
 
 /** The loaded trips with pending writes applied, latest start first. */
@@ -17,7 +18,8 @@ export function useTrips() {
   });
   const writes = usePendingWrites("trip");
   const trips = useMemo(
-    () => [...writes.reduce(applyRecordWrite, query.items)].sort(compareTrips),
+    () =>
+      sortDescending(writes.reduce(applyRecordWrite, query.items), getSortKey),
     [query.items, writes],
   );
   return { query, trips };

@@ -1,26 +1,16 @@
-import { useOutbox } from "#hooks/useOutbox";
-import { usePendingWrites } from "#hooks/usePendingWrites";
+import { useSeenWrites } from "#hooks/useSeenWrites";
 import { useToday } from "#hooks/useToday";
 
-const WRITE_KIND = "nudgeSeen";
-
 export function useUnseenNudge() {
-  const outbox = useOutbox();
   const nudge = useToday().data?.nudge;
-  const isSeen = usePendingWrites(WRITE_KIND).some(
-    ({ recordKey }) => recordKey === nudge?.id,
-  );
-
-  function markSeen() {
-    outbox.enqueue({
-      kind: WRITE_KIND,
-      label: "“Thinking of you”, marked as seen",
-      method: "PUT",
-      url: `/nudges/${nudge.id}/seen`,
-      resources: ["today"],
-      recordKey: nudge.id,
-    });
-  }
-
-  return { nudge: isSeen ? null : nudge, markSeen };
+  const { seenIds, markSeen } = useSeenWrites({
+    kind: "nudgeSeen",
+    label: "“Thinking of you”, marked as seen",
+    resource: "today",
+    url: "/nudges",
+  });
+  return {
+    nudge: seenIds.includes(nudge?.id) ? null : nudge,
+    markSeen: () => markSeen(nudge.id),
+  };
 }

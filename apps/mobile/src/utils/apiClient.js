@@ -19,3 +19,9 @@ export function createApiClient({ serverUrl, token, onError }) {
   });
   return api;
 }
+
+/** Resolves to the response body of `GET url`. */
+export async function fetchBody(api, url, config) {
+  const { data } = await api.get(url, config);
+  return data;
+}

@@ -1,3 +1,5 @@
+import { appendIfAbsent, removeById } from "#utils/recordLists";
+
 export const CAPSULE_WRITE_KIND = "capsule";
 
 /** Applies the server's `readyAt`, so that a capsule turns ready on time without a request. */
@@ -12,8 +14,7 @@ export function applyCapsuleWrite(
   capsules,
   { method, recordKey, body, userId },
 ) {
-  if (method !== "POST") return capsules.filter(({ id }) => id !== recordKey);
-  if (capsules.some(({ id }) => id === recordKey)) return capsules;
+  if (method !== "POST") return removeById(capsules, recordKey);
   const { id, type, openOn } = body;
   const unsentCapsule = {
     id,
@@ -23,7 +24,7 @@ export function applyCapsuleWrite(
     state: "unsent",
     openedBy: [],
   };
-  return [...capsules, unsentCapsule].sort((first, second) =>
+  return [...appendIfAbsent(capsules, unsentCapsule)].sort((first, second) =>
     first.openOn.localeCompare(second.openOn),
   );
 }

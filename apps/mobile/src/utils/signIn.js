@@ -1,6 +1,10 @@
 import { OAUTH_CLIENT_ID, OAUTH_REDIRECT_URI } from "@twomorrow/rules";
 import { AuthRequest, exchangeCodeAsync, TokenError } from "expo-auth-session";
-import { createApiClient, REQUEST_TIMEOUT_MS } from "#utils/apiClient";
+import {
+  createApiClient,
+  fetchBody,
+  REQUEST_TIMEOUT_MS,
+} from "#utils/apiClient";
 import { ApiError, createNetworkError } from "#utils/apiError";
 import { raceTimeout } from "#utils/raceTimeout";
 
@@ -44,7 +48,6 @@ export async function exchangeCode({ config, code, codeVerifier }) {
 }
 
 /** Resolves to the `/me` of `token`, which names the user whose local data to open. */
-export async function fetchTokenOwner(serverUrl, token) {
-  const { data } = await createApiClient({ serverUrl, token }).get("/me");
-  return data;
+export function fetchTokenOwner(serverUrl, token) {
+  return fetchBody(createApiClient({ serverUrl, token }), "/me");
 }

@@ -1,6 +1,8 @@
+import { appendIfAbsent, sortDescending, updateById } from "#utils/recordLists";
+
 export const TODO_WRITE_KIND = "todo";
 
-// `meta.todo` stands in for a to-do that the cached list lacks; `meta.changes` is laid over it.
+// The overlay applies `meta.changes` to the cached to-do, or to `meta.todo` if none is cached.
 function buildWrite(todo, changes, request) {
   return {
     kind: TODO_WRITE_KIND,
@@ -30,34 +32,30 @@ export function buildTodoDeletion(todo) {
 
 export function buildTodoRestoration(todo) {
   const url = `/todos/${todo.id}/restore`;
-  return buildWrite(todo, { deleted: undefined }, { method: "POST", url });
+  return buildWrite(todo, { deleted: false }, { method: "POST", url });
 }
 
-function applyWrite(cachedTodo, { meta, writtenAt }) {
-  const todo = cachedTodo ?? { createdAt: writtenAt, ...meta.todo };
-  const { done } = meta.changes;
-  return {
-    ...todo,
-    ...meta.changes,
-    ...(done !== undefined && { doneAt: done ? writtenAt : null }),
-  };
+function applyTodoWrite(todos, { recordKey, meta, writtenAt }) {
+  const { todo, changes } = meta;
+  return updateById(
+    appendIfAbsent(todos, { createdAt: writtenAt, ...todo }),
+    recordKey,
+    {
+      ...changes,
+      ...("done" in changes && { doneAt: changes.done ? writtenAt : null }),
+    },
+  );
 }
 
 // The server's order: open before done, then newest first.
-function compareTodos(first, second) {
-  if (first.done !== second.done) return first.done ? 1 : -1;
-  const getSortKey = (todo) => `${todo.doneAt ?? todo.createdAt} ${todo.id}`;
-  return getSortKey(first) < getSortKey(second) ? 1 : -1;
+function getSortKey({ done, doneAt, createdAt, id }) {
+  return `${done ? 0 : 1} ${doneAt ?? createdAt} ${id}`;
 }
 
 /** Returns `todos` as they will be after `writes`, some of which they may reflect already. */
 export function applyTodoWrites(todos, writes) {
-  const todosById = new Map(todos.map((todo) => [todo.id, todo]));
-  for (const write of writes) {
-    const id = write.recordKey;
-    todosById.set(id, applyWrite(todosById.get(id), write));
-  }
-  return [...todosById.values()]
-    .filter((todo) => !todo.deleted)
-    .sort(compareTodos);
+  const remainingTodos = writes
+    .reduce(applyTodoWrite, todos)
+    .filter(({ deleted }) => !deleted);
+  return sortDescending(remainingTodos, getSortKey);
 }

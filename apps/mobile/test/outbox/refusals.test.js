@@ -100,6 +100,17 @@ describe("the writes that depend on a refused create", () => {
   });
 });
 
+test("a write that only links to a refused create is sent once that is discarded", async () => {
+  const phone = await sendWrites(
+    { "POST /notes/a": REFUSAL, "POST /notes/b": {} },
+    [buildWrite("POST", "a"), buildWrite("POST", "b", { linksTo: "a" })],
+  );
+  expect(phone.listRequests("POST /notes/b")).toEqual([]);
+  await phone.outbox.discard(phone.listEntries()[0].id);
+  await advanceTime();
+  expect(phone.listRequests("POST /notes/b")).toHaveLength(1);
+});
+
 describe("submit", () => {
   test("resolves with the response", async () => {
     const { outbox } = await startDataLayer({

@@ -3,6 +3,12 @@ import {
   MEMORY_RETENTION_DAY_COUNT,
   sortAttachments,
 } from "@twomorrow/rules";
+import {
+  appendIfAbsent,
+  removeById,
+  sortDescending,
+  updateById,
+} from "#utils/recordLists";
 
 export const EMPTY_MEMORY = {
   title: "",
@@ -21,14 +27,6 @@ export const EMPTY_MEMORY = {
   deletesAt: null,
 };
 
-function addIfAbsent(items, item) {
-  return items.some(({ id }) => id === item.id) ? items : [...items, item];
-}
-
-function removeById(items, id) {
-  return items.filter((item) => item.id !== id);
-}
-
 function getDeletesAt(deletedAt) {
   const retentionMs = MEMORY_RETENTION_DAY_COUNT * DAY_MS;
   return new Date(Date.parse(deletedAt) + retentionMs).toISOString();
@@ -45,18 +43,20 @@ const REDUCERS = {
     replacedTexts: removeById(replacedTexts, meta.id),
   }),
   addAttachment: ({ attachments }, { body: { id }, file }) => ({
-    attachments: addIfAbsent(attachments, { id, kind: file.kind, media: file }),
+    attachments: appendIfAbsent(attachments, {
+      id,
+      kind: file.kind,
+      media: file,
+    }),
   }),
   removeAttachment: ({ attachments }, { meta }) => ({
     attachments: removeById(attachments, meta.id),
   }),
   addExpense: ({ expenses }, { body }) => ({
-    expenses: addIfAbsent(expenses, body),
+    expenses: appendIfAbsent(expenses, body),
   }),
   updateExpense: ({ expenses }, { meta, body }) => ({
-    expenses: expenses.map((expense) =>
-      expense.id === meta.id ? { ...expense, ...body } : expense,
-    ),
+    expenses: updateById(expenses, meta.id, body),
   }),
   removeExpense: ({ expenses }, { meta }) => ({
     expenses: removeById(expenses, meta.id),
@@ -82,7 +82,7 @@ function getCarriedMemory({ isCreate, body, writtenAt, meta }) {
 function applyWriteToList(memories, write) {
   const carriedMemory = getCarriedMemory(write);
   const candidates = carriedMemory
-    ? addIfAbsent(memories, carriedMemory)
+    ? appendIfAbsent(memories, carriedMemory)
     : memories;
   return candidates.map((memory) =>
     memory.id === write.meta.memoryId
@@ -97,9 +97,7 @@ function getSortKey({ date, createdAt, id }) {
 
 /** Returns `memories` with `writes` applied, in the server's order. Untouched memories keep their identity. */
 export function overlayMemories(memories, writes) {
-  return [...writes.reduce(applyWriteToList, memories)].sort((a, b) =>
-    getSortKey(a) < getSortKey(b) ? 1 : -1,
-  );
+  return sortDescending(writes.reduce(applyWriteToList, memories), getSortKey);
 }
 
 /** Mirrors the `view` and `tripId` filters of GET /memories. */

@@ -19,7 +19,7 @@ function buildWrite(memory, action, { path = "", meta, ...write }) {
 function buildFieldsWrite(memory, action, { body, ...write }) {
   return buildWrite(memory, action, {
     text: [memory.title, body.text].filter(Boolean).join("\n"),
-    waitsFor: body.tripId,
+    linksTo: body.tripId,
     body,
     ...write,
   });

@@ -30,6 +30,7 @@ const INITIAL_ENTRY_STATE = {
  * @property {string} recordKey Writes that share it are sent in order.
  * @property {boolean} [isCreate] The record's later writes depend on this one.
  * @property {string} [waitsFor] Another record key, whose earlier writes are sent first.
+ * @property {string} [linksTo] Like `waitsFor`, but this write is kept if that record is discarded.
  * @property {object} [file] Uploaded first; its media key becomes `body[fileField]`.
  * @property {string} [fileField="mediaKey"]
  * @property {object} [meta] For the overlay; never sent.

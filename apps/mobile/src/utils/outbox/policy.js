@@ -9,7 +9,7 @@ export function needsUpload(entry) {
 }
 
 function listRecordKeys(entry) {
-  return [entry.recordKey, entry.waitsFor].filter(Boolean);
+  return [entry.recordKey, entry.waitsFor, entry.linksTo].filter(Boolean);
 }
 
 /** A refused edit blocks nothing, but nothing can be written to a record whose create was refused. */
@@ -50,10 +50,8 @@ export function selectSendableEntries(entries) {
 /** Selects `entry` and, if it is a create, the entries that cannot be sent without it. */
 export function selectEntriesToDiscard(entries, entry) {
   if (!entry.isCreate) return [entry];
-  return entries.filter(
-    (candidate) =>
-      candidate === entry ||
-      listRecordKeys(candidate).includes(entry.recordKey),
+  return entries.filter(({ recordKey, waitsFor }) =>
+    [recordKey, waitsFor].includes(entry.recordKey),
   );
 }
 
