@@ -31,5 +31,7 @@ CREATE TABLE event_skips (
   event_id uuid REFERENCES events ON DELETE CASCADE,
   -- The date on which the skipped occurrence starts, in the event's zone.
   date date,
+  -- An import replaces only the skips that an earlier import made.
+  imported boolean NOT NULL DEFAULT false,
   PRIMARY KEY (event_id, date)
 );

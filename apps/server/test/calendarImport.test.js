@@ -3,7 +3,7 @@ import { createCouple } from "@twomorrow/test/server";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
 import fc from "fast-check";
 import ICAL from "ical.js";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import {
   buildCalendarFile,
   CALENDAR_HEADERS,
@@ -125,6 +125,34 @@ test("a newer file keeps a title that was typed in the app", async () => {
   expect(await listOccurrences(alex)).toMatchObject([
     { title: "Dentist", date: "2027-03-13" },
   ]);
+});
+
+describe("when a newer file renames a routine", () => {
+  const RENAMED_FILE = buildCalendarFile([...ROUTINE, "SUMMARY:Choir"]);
+  let eventPath;
+
+  beforeEach(async () => {
+    await importFile(alex, buildCalendarFile(ROUTINE));
+    const [{ eventId }] = await listOccurrences(alex);
+    eventPath = `/events/${eventId}`;
+  });
+
+  test("a day that was skipped in the app stays skipped", async () => {
+    await alex.put(`${eventPath}/skips/2027-03-29`);
+
+    await importFile(alex, RENAMED_FILE);
+
+    expect(await listStarts(alex)).toEqual(["2027-03-22"]);
+  });
+
+  test("free time that was marked in the app stays free", async () => {
+    await alex.patch(eventPath, { busy: false });
+
+    await importFile(alex, RENAMED_FILE);
+
+    const { events } = await alex.get("/events?from=2027-03-22&to=2027-03-22");
+    expect(events).toMatchObject([{ title: "Choir", busy: false }]);
+  });
 });
 
 test("removing imported events leaves the partner’s and those made in the app", async () => {

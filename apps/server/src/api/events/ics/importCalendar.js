@@ -38,7 +38,7 @@ async function matchStoredRows(tx, series) {
   return { entries, droppedIds };
 }
 
-/** An update keeps what was written in the app: the note, the owner and an edited title. */
+/** An update keeps what was written in the app: note, owner, skips and an edited title or `busy`. */
 async function upsertEntries(tx, viewer, entries) {
   const { couple, user, sealer, now } = viewer;
   const records = entries.map(({ row, title, ...entry }) => ({
@@ -46,8 +46,10 @@ async function upsertEntries(tx, viewer, entries) {
     id: row?.id ?? randomUUID(),
     title: sealer.seal(title),
   }));
+  const singleEvents = records.filter(({ schedule }) => !schedule.rrule);
   await tx.query(sql`
-    DELETE FROM event_skips WHERE event_id = ANY(${records.map(({ id }) => id)})`);
+    DELETE FROM event_skips WHERE event_id = ANY(${records.map(({ id }) => id)})
+      AND (imported OR event_id = ANY(${singleEvents.map(({ id }) => id)}))`);
   await tx.query(sql`
     WITH records AS (
       SELECT * FROM jsonb_to_recordset(${JSON.stringify(records)}) AS record (
@@ -61,10 +63,13 @@ async function upsertEntries(tx, viewer, entries) {
       FROM records
       ON CONFLICT (id) DO UPDATE SET
         title = CASE WHEN events.field_versions ? 'title' THEN events.title ELSE excluded.title END,
-        busy = excluded.busy, schedule = excluded.schedule, first_date = excluded.first_date,
+        busy = CASE WHEN events.field_versions ? 'busy' THEN events.busy ELSE excluded.busy END,
+        schedule = excluded.schedule, first_date = excluded.first_date,
         last_date = excluded.last_date, import_digest = excluded.import_digest
     )
-    INSERT INTO event_skips (event_id, date) SELECT id, unnest("skippedDates") FROM records`);
+    INSERT INTO event_skips (event_id, date, imported)
+    SELECT id, unnest("skippedDates"), true FROM records
+    ON CONFLICT DO NOTHING`);
 }
 
 async function importBatch(tx, viewer, batch) {
