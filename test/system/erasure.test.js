@@ -79,6 +79,17 @@ test("a disk failure during a deletion leaves its files to the cleanup job", asy
   expect(findLinesContaining(listFileNames(), [mediaKey])).toEqual([]);
 });
 
+test("the partner's part of a deleted account's couple goes at day 30", async () => {
+  await runCleanupAfter(31 * DAY_MS);
+  const expectedStorage = await snapshotCoupleStorage();
+  const { alex } = await createPopulatedCouple(server);
+
+  await alex.delete("/me");
+  await runCleanupAfter(30 * DAY_MS);
+
+  expect(await snapshotCoupleStorage()).toEqual(expectedStorage);
+});
+
 test("deleting both accounts removes the couple, and leaves another untouched", async () => {
   await createPopulatedCouple(server);
   const expectedStorage = await snapshotCoupleStorage();

@@ -1,8 +1,9 @@
-import { DAY_MS } from "@twomorrow/rules";
+import { DAY_MS, FREE_WRITING_QUESTION_ID } from "@twomorrow/rules";
 import { answerToday, createCouple } from "@twomorrow/test/server";
 import { openSocket } from "@twomorrow/test/socket";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
 import { beforeEach, expect, test } from "vitest";
+import { setTodayQuestion } from "./support/days.js";
 
 const server = setUpSuiteServer();
 let alex, sam, day, answerPath;
@@ -151,4 +152,15 @@ test("line endings and outer spaces are normalized", async () => {
   const { myAnswer } = await alex.put(answerPath, { text: " one\r\ntwo\0 " });
 
   expect(myAnswer.text).toBe("one\ntwo");
+});
+
+test("a free-writing card counts for the streak", async () => {
+  await setTodayQuestion(server, alex, FREE_WRITING_QUESTION_ID);
+
+  await answerToday(alex, sam);
+
+  expect(await sam.get("/today")).toMatchObject({
+    question: { id: FREE_WRITING_QUESTION_ID },
+    streak: 1,
+  });
 });

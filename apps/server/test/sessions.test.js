@@ -1,5 +1,5 @@
 import { DAY_MS } from "@twomorrow/rules";
-import { createUser } from "@twomorrow/test/server";
+import { createCouple, createUser } from "@twomorrow/test/server";
 import { openSocket } from "@twomorrow/test/socket";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
 import sql from "sql-template-tag";
@@ -16,6 +16,12 @@ beforeEach(async () => {
 async function getProfileStatus(client) {
   return (await client.request("GET", "/me")).status;
 }
+
+test("a signed URL holds no token", async () => {
+  const { alex } = await createCouple(server);
+
+  expect((await alex.post("/export")).url).not.toContain(alex.token);
+});
 
 test("tokens are stored hashed", async () => {
   const rows = await server.db.query(sql`SELECT * FROM sessions`);
@@ -77,7 +83,7 @@ test("a socket with an unknown token is closed", async () => {
 });
 
 test("a socket is told the server's time", async () => {
-  const socket = await openSocket(server, await createUser(server));
+  const socket = await openSocket(server, phone);
 
   expect(socket.readyMessage).toEqual({
     type: "ready",

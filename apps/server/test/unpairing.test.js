@@ -1,5 +1,7 @@
 import { pairUsers } from "@twomorrow/dev/server/testLogins";
 import { DAY_MS } from "@twomorrow/rules";
+import { downloadArchive } from "@twomorrow/test/archive";
+import { downloadFile, postDailyPhoto } from "@twomorrow/test/media";
 import { answerToday, createCouple, createUser } from "@twomorrow/test/server";
 import { openSocket } from "@twomorrow/test/socket";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
@@ -52,6 +54,52 @@ test("pairing again within 30 days restores the couple's records", async () => {
   expect((await sam.get(`/days/${day.id}`)).partnerAnswer).toEqual(
     day.partnerAnswer,
   );
+});
+
+test("pairing again brings the partner's photo back", async () => {
+  await postDailyPhoto(alex, day.date);
+  await postDailyPhoto(sam, day.date);
+  await alex.delete("/couple");
+  server.clock.advanceBy(29 * DAY_MS);
+  await runCleanup(server.services);
+
+  await pairUsers(sam, alex);
+
+  const { days } = await sam.get("/photos?month=2027-03");
+  expect((await downloadFile(days[0].partner.url)).status).toBe(200);
+});
+
+test("pairing again works after a pairing with someone else", async () => {
+  await alex.delete("/couple");
+  await pairUsers(alex, await createUser(server));
+  await alex.delete("/couple");
+
+  expect(await pairUsers(sam, alex)).toBe(coupleId);
+});
+
+test.each([
+  [29, 200],
+  [30, 404],
+])(
+  "%i days after unpairing, the export answers %i",
+  async (dayCount, expectedStatus) => {
+    await alex.delete("/couple");
+    server.clock.advanceBy(dayCount * DAY_MS);
+
+    const { status } = await sam.request("POST", "/export", { coupleId });
+
+    expect(status).toBe(expectedStatus);
+  },
+);
+
+test("in a new couple, a former one's export still holds only one's own content", async () => {
+  await alex.delete("/couple");
+  await pairUsers(alex, await createUser(server, { name: "Robin" }));
+
+  const { allText } = await downloadArchive(alex, { coupleId });
+
+  expect(allText).toContain("Alex on");
+  expect(allText).not.toMatch(/Sam on|Robin/);
 });
 
 test("pairing again after 30 days starts a new couple, even before the purge has run", async () => {

@@ -1,13 +1,18 @@
 import { DAY_MS } from "@twomorrow/rules";
 import { issueQuestion } from "#api/days/issueDays";
 import { getQuestionTraits } from "#api/questions/pickerContext";
+import { lockCouple } from "#utils/coupleWrites";
+import { loadViewerByToken } from "#utils/viewer";
 
 /** Replaces the random question of today with `questionId`, and returns Today. */
 export async function setTodayQuestion(server, user, questionId) {
-  const { couple } = await user.get("/me");
   const { date } = await user.get("/today");
+  const viewer = await loadViewerByToken(server.services, user.token);
   const question = getQuestionTraits(questionId);
-  await issueQuestion(server.db, couple, question, { date, signals: [] });
+  await server.db.runTransaction(async (tx) => {
+    const { couple } = await lockCouple(tx, viewer);
+    await issueQuestion(tx, couple, question, { date, signals: [] });
+  });
   return user.get("/today");
 }
 
