@@ -60,6 +60,8 @@ CREATE INDEX ON couples (premium_buyer_id) WHERE premium_buyer_id IS NOT NULL;
 CREATE TABLE couple_members (
   couple_id uuid REFERENCES couples ON DELETE CASCADE,
   user_id uuid REFERENCES users ON DELETE CASCADE,
+  -- The name at unpairing: an ex-partner sees no later change.
+  former_name text,
   PRIMARY KEY (couple_id, user_id)
 );
 CREATE INDEX ON couple_members (user_id);
