@@ -71,6 +71,22 @@ test.each([
   ]);
 });
 
+describe("a route around the world", () => {
+  const stops = [0, 120, -120, 0].map((lng) => buildStop(10, lng));
+
+  test("leaves out Antarctica", () => {
+    const bottomEdge = { x: SIZE.width / 3, y: SIZE.height - 1 };
+
+    expect(isOnLand(drawStops(stops).landPath, bottomEdge)).toBe(false);
+  });
+
+  test("spans most of the drawing", () => {
+    const { points } = drawStops(stops);
+
+    expect(points.at(-1).x - points[0].x).toBeGreaterThan(0.8 * SIZE.width);
+  });
+});
+
 test("a view with no coast in it is land under a grid", () => {
   const { landPath, gridPath, points } = drawStops([
     buildStop(48.21, 16.37),

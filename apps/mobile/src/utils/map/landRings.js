@@ -5,6 +5,7 @@ import { unwrapPoints } from "#utils/map/routes";
 import { getBounds, projectToWorld } from "#utils/map/viewport";
 
 const SOUTH_POLE_Y = 10;
+const ANTARCTIC_LATITUDE = -60;
 
 let landRings;
 
@@ -34,8 +35,13 @@ function decodeLandRings() {
   return land.geometry.coordinates.flat().filter(isCoastline).map(projectRing);
 }
 
-/** Every coastline as `{ points, bounds }` in world units. Decoded and projected on first use. */
-export function getLandRings() {
+/**
+ * The coastlines to draw under `stops`, as `{ points, bounds }` in world units, decoded on first use.
+ * Antarctica would fill a third of a world view, so it is drawn only if a stop is there.
+ */
+export function getLandRings(stops) {
   landRings ??= decodeLandRings();
-  return landRings;
+  if (stops.some(({ lat }) => lat < ANTARCTIC_LATITUDE)) return landRings;
+  const { y: antarcticY } = projectToWorld({ lat: ANTARCTIC_LATITUDE, lng: 0 });
+  return landRings.filter(({ bounds }) => bounds.top < antarcticY);
 }

@@ -1,4 +1,5 @@
 import { layOutAnnotations } from "#utils/map/annotations";
+import { getLandRings } from "#utils/map/landRings";
 import {
   fitViewport,
   formatPath,
@@ -24,17 +25,15 @@ function buildGridPath({ width, height }) {
 
 /** Everything in a drawing of `routes` (from `buildRoutes`), in pixels. */
 export function layOutDrawing(routes, size, markerRadius) {
-  const viewport = fitViewport(
-    routes.flatMap(({ stops }) => stops),
-    size,
-  );
+  const allStops = routes.flatMap(({ stops }) => stops);
+  const viewport = fitViewport(allStops, size);
   const lines = routes.map(({ stops }) =>
     stops.map((stop) => ({
       ...stop,
       ...projectToPixels(projectToWorld(stop), viewport),
     })),
   );
-  const rings = listVisibleRings(viewport);
+  const rings = listVisibleRings(getLandRings(allStops), viewport);
   return {
     landPath: rings.map((points) => `${formatPath(points)}Z`).join(""),
     // Without a coastline the drawing is one flat colour, which does not read as a map.

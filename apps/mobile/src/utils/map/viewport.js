@@ -3,6 +3,9 @@ const MAX_MERCATOR_LATITUDE = 85;
 const MIN_SPAN = 1 / 360;
 const SINGLE_POINT_SPAN = 9 / 360;
 const MARGIN_RATIO = 0.19;
+// Around a route this wide, full margins would repeat the continents.
+const WIDE_SPAN = 0.6;
+const WIDE_MARGIN_RATIO = 0.09;
 
 /** Web Mercator, as Mapbox draws it: x and y run from 0 to 1 across the world. */
 export function projectToWorld({ lat, lng }) {
@@ -44,7 +47,9 @@ export function fitViewport(stops, { width, height }) {
   const { left, right, top, bottom } = getBounds(stops.map(projectToWorld));
   const minSpan =
     left === right && top === bottom ? SINGLE_POINT_SPAN : MIN_SPAN;
-  const margins = 2 * MARGIN_RATIO * Math.min(width, height);
+  const marginRatio =
+    right - left > WIDE_SPAN ? WIDE_MARGIN_RATIO : MARGIN_RATIO;
+  const margins = 2 * marginRatio * Math.min(width, height);
   const scale = Math.min(
     (width - margins) / Math.max(right - left, minSpan),
     (height - margins) / Math.max(bottom - top, minSpan),

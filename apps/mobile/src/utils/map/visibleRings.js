@@ -1,4 +1,3 @@
-import { getLandRings } from "#utils/map/landRings";
 import { hasOverlap, projectToPixels } from "#utils/map/viewport";
 
 const TOLERANCE_PIXELS = 1.5;
@@ -27,7 +26,7 @@ function simplifyRing(points, bounds, tolerance) {
 }
 
 /** The world repeats east and west; `copyIndex` selects one repetition. */
-function listRingsOfWorldCopy(viewport, copyIndex) {
+function listRingsOfWorldCopy(rings, viewport, copyIndex) {
   const tolerance = TOLERANCE_PIXELS / viewport.scale;
   const origin = { ...viewport, left: viewport.left - copyIndex };
   const bounds = {
@@ -36,19 +35,19 @@ function listRingsOfWorldCopy(viewport, copyIndex) {
     top: viewport.top - tolerance,
     bottom: viewport.bottom + tolerance,
   };
-  return getLandRings()
+  return rings
     .filter((ring) => hasOverlap(ring.bounds, bounds))
     .map((ring) => simplifyRing(ring.points, bounds, tolerance))
     .filter((points) => points.length >= 3)
     .map((points) => points.map((point) => projectToPixels(point, origin)));
 }
 
-/** The rings of land inside `viewport`, in pixels, to be filled with the even-odd rule. */
-export function listVisibleRings(viewport) {
+/** The land `rings` inside `viewport`, in pixels, to be filled with the even-odd rule. */
+export function listVisibleRings(rings, viewport) {
   // Rings that cross the date line reach into the neighbouring copies.
   const firstIndex = Math.floor(viewport.left) - 1;
   const length = Math.ceil(viewport.right) - firstIndex + 1;
   return Array.from({ length }, (_, index) =>
-    listRingsOfWorldCopy(viewport, firstIndex + index),
+    listRingsOfWorldCopy(rings, viewport, firstIndex + index),
   ).flat();
 }
