@@ -14,7 +14,7 @@ export function GoalCard({ goal, onPress }) {
         title={goal.title}
         trailing={<Icon icon={ChevronRight} color="muted" />}
       />
-      <GoalProgress goal={goal} amountVariant="heading" />
+      <GoalProgress goal={goal} />
     </Card>
   );
 }

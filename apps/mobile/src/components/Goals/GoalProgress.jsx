@@ -4,15 +4,20 @@ import { ProgressBar } from "#components/ui/ProgressBar";
 import { Text } from "#components/ui/Text";
 import { useTw } from "#hooks/useTw";
 
-export function GoalProgress({ goal, amountVariant }) {
+// A longer amount would break across lines on a small phone.
+const MAX_LARGE_AMOUNT_LENGTH = 14;
+
+export function GoalProgress({ goal, large }) {
   const tw = useTw();
   const { savedCents, targetCents, currency } = goal;
+  const savedText = formatMoney(savedCents, currency);
+  const isLarge = large && savedText.length <= MAX_LARGE_AMOUNT_LENGTH;
   const remainingCents = targetCents - savedCents;
 
   return (
     <View style={tw("gap-2")}>
       <View style={tw("flex-row flex-wrap items-baseline gap-x-2")}>
-        <Text variant={amountVariant}>{formatMoney(savedCents, currency)}</Text>
+        <Text variant={isLarge ? "title" : "heading"}>{savedText}</Text>
         <Text variant="caption">of {formatMoney(targetCents, currency)}</Text>
       </View>
       <ProgressBar

@@ -16,27 +16,29 @@ export function GoalSummary({ goal }) {
       <Text variant="heading" role="heading">
         {goal.title}
       </Text>
-      <GoalProgress goal={goal} amountVariant="title" />
-      <View style={tw("flex-row flex-wrap gap-2")}>
-        {members.map(({ id, name, avatar }) => (
-          <View
-            key={id}
-            style={tw(
-              "min-w-36 flex-1 flex-row items-center gap-2.5 rounded-field bg-soft p-2.5",
-            )}
-          >
-            <AvatarBadge avatar={avatar} />
-            <View style={tw("flex-1")}>
-              <Text variant="caption" numberOfLines={1}>
-                {name}
-              </Text>
-              <Text variant="strong">
-                {formatMoney(goal.savedCentsByUser[id] ?? 0, goal.currency)}
-              </Text>
+      <GoalProgress goal={goal} large />
+      {goal.savedCents > 0 && (
+        <View style={tw("flex-row flex-wrap gap-2")}>
+          {members.map(({ id, name, avatar }) => (
+            <View
+              key={id}
+              style={tw(
+                "min-w-36 flex-1 flex-row items-center gap-2.5 rounded-field bg-soft p-2.5",
+              )}
+            >
+              <AvatarBadge avatar={avatar} />
+              <View style={tw("flex-1")}>
+                <Text variant="caption" numberOfLines={1}>
+                  {name}
+                </Text>
+                <Text variant="strong">
+                  {formatMoney(goal.savedCentsByUser[id] ?? 0, goal.currency)}
+                </Text>
+              </View>
             </View>
-          </View>
-        ))}
-      </View>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

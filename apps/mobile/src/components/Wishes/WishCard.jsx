@@ -22,35 +22,42 @@ export function WishCard({ wish, onEdit }) {
   const { updateRecord } = useWishWrites();
   const { title, note, url, fulfilled } = wish;
   return (
-    <Card className="flex-row items-start gap-1 p-2">
-      <Checkbox
-        label={`${title}, fulfilled`}
-        value={fulfilled}
-        onChange={(isFulfilled) =>
-          updateRecord(wish, { fulfilled: isFulfilled }).catch(showErrorToast)
-        }
-      />
-      <View style={tw("flex-1 gap-0.5 pr-2 pt-[11px]", !url && "pb-2.5")}>
-        <Text variant="strong" className={fulfilled && "text-muted"}>
+    <Card className="gap-0 p-2">
+      <View style={tw("flex-row items-start gap-1")}>
+        <Checkbox
+          label={`${title}, fulfilled`}
+          value={fulfilled}
+          onChange={(isFulfilled) =>
+            updateRecord(wish, { fulfilled: isFulfilled }).catch(showErrorToast)
+          }
+        />
+        <Text
+          variant="strong"
+          className={["flex-1 pt-[11px]", fulfilled && "text-muted"]}
+        >
           {title}
         </Text>
-        {Boolean(note) && <Text variant="caption">{note}</Text>}
-        {Boolean(url) && (
-          <Chip
-            role="link"
-            icon={ExternalLink}
-            label={getLinkHost(url)}
-            onPress={() => openLink(url)}
+        {onEdit && (
+          <IconButton
+            icon={Pencil}
+            variant="plain"
+            label={`Edit ${title}`}
+            onPress={onEdit}
           />
         )}
       </View>
-      {onEdit && (
-        <IconButton
-          icon={Pencil}
-          variant="plain"
-          label={`Edit ${title}`}
-          onPress={onEdit}
-        />
+      {Boolean(note || url) && (
+        <View style={tw("pl-12 pr-2", !url && "pb-2.5")}>
+          {Boolean(note) && <Text variant="caption">{note}</Text>}
+          {Boolean(url) && (
+            <Chip
+              role="link"
+              icon={ExternalLink}
+              label={getLinkHost(url)}
+              onPress={() => openLink(url)}
+            />
+          )}
+        </View>
       )}
     </Card>
   );
