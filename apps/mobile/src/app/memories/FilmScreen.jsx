@@ -23,13 +23,13 @@ export default function FilmScreen({ navigation, route }) {
     <Screen title="Your film" back>
       <QueryBoundary
         query={query}
-        skeleton={<Skeleton className="h-auto flex-1 rounded-card" />}
+        skeleton={<Skeleton className="h-96 rounded-card" />}
       >
         {() => (
           <EmptyState
             icon={Clapperboard}
-            title="Nothing to show"
-            message="There are no photos or videos from this time."
+            title="No scenes yet"
+            message="Add a photo or video from that time, and it joins your film."
           />
         )}
       </QueryBoundary>

@@ -46,7 +46,7 @@ export function AgendaView({ onOpen }) {
       }
       ListFooterComponent={
         <>
-          <CalendarStatus calendar={calendar} />
+          <CalendarStatus calendar={calendar} compact={days.length > 0} />
           {isLoaded && (
             <Button
               label={`Show ${nextMonthName}`}

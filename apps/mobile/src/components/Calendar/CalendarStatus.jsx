@@ -3,12 +3,16 @@ import { QueryFallback } from "#components/ui/QueryFallback";
 import { SkeletonCards } from "#components/ui/SkeletonCards";
 
 /** Says what a `calendar` from useCalendar is still missing, if anything. */
-export function CalendarStatus({ calendar: { unloadedQuery, isTruncated } }) {
+export function CalendarStatus({
+  calendar: { unloadedQuery, isTruncated },
+  compact,
+}) {
   if (unloadedQuery)
     return (
       <QueryFallback
         query={unloadedQuery}
-        skeleton={<SkeletonCards count={1} />}
+        compact={compact}
+        skeleton={<SkeletonCards count={compact ? 1 : 3} />}
       />
     );
   if (!isTruncated) return null;

@@ -22,6 +22,7 @@ export function MonthView({ onOpen }) {
         onSelectDate={selectDate}
         occurrencesByDate={calendar.occurrencesByDate}
       />
+      <CalendarStatus calendar={calendar} compact />
       {(isFree || occurrences.length > 0) && (
         <DayOccurrences
           date={selectedDate}
@@ -39,7 +40,6 @@ export function MonthView({ onOpen }) {
           )}
         </DayOccurrences>
       )}
-      <CalendarStatus calendar={calendar} />
     </ScrollPane>
   );
 }

@@ -8,6 +8,7 @@ import { useOpenBalances } from "#hooks/useSettlement";
 export function OpenBalancesCard() {
   return (
     <QueryBoundary
+      compact
       query={useOpenBalances()}
       skeleton={<Skeleton className="h-32 rounded-card" />}
     >

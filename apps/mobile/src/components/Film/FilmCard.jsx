@@ -73,6 +73,7 @@ export function FilmCard() {
     <Card>
       <Section title="Your film">
         <QueryBoundary
+          compact
           query={useFilmStatus()}
           skeleton={<Skeleton className="h-28" />}
         >

@@ -6,6 +6,7 @@ import SkipForward from "lucide-react-native/icons/skip-forward";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { FilmProgress } from "#components/Film/FilmProgress";
 import { Button } from "#components/ui/Button";
 import { IconButton } from "#components/ui/IconButton";
 import { useTw } from "#hooks/useTw";
@@ -45,13 +46,11 @@ function TransportButtons({ playback }) {
 /** The layer above the scenes. `children` sit just above the buttons. */
 export function FilmControls({ playback, onClose, children }) {
   const tw = useTw();
-  const percentage = (100 * playback.index) / playback.lastIndex;
+
   return (
     <SafeAreaView style={tw("flex-1 justify-between")}>
       <View style={tw("flex-row items-center gap-4 px-4 pt-3")}>
-        <View style={tw("h-1 flex-1 overflow-hidden rounded-full bg-white/30")}>
-          <View style={[tw("h-full bg-white"), { width: `${percentage}%` }]} />
-        </View>
+        <FilmProgress playback={playback} />
         <IconButton
           icon={X}
           label="Close the film"

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { CoupleAvatars } from "#components/Avatar/CoupleAvatars";
+import { BrandHeading } from "#components/ui/BrandHeading";
 import { Gradient } from "#components/ui/Gradient";
 import { Text } from "#components/ui/Text";
 import { useCouple } from "#hooks/useCouple";
@@ -21,19 +22,10 @@ export function FilmTitleCard({ title, subtitle, hugging }) {
       >
         <CoupleAvatars {...avatars} hugging={hugging} height={140} />
       </View>
-      <Text variant="label" className="text-center text-on-brand">
+      <Text variant="label" className="max-w-full text-center text-on-brand">
         {me.name} & {partner.name}
       </Text>
-      <Text
-        variant="title"
-        role="heading"
-        className="text-center text-on-brand"
-      >
-        {title}
-      </Text>
-      <Text variant="strong" className="text-center text-on-brand">
-        {subtitle}
-      </Text>
+      <BrandHeading title={title} message={subtitle} />
     </Gradient>
   );
 }

@@ -50,6 +50,7 @@ export function GapCard({ gap, today, onPlan }) {
           variant="soft"
           small
           className="grow"
+          disabled={gap.ideas.length === 1}
           onPress={showNextIdea}
         />
         <Button

@@ -10,10 +10,24 @@ import { formatDateTime } from "#utils/format";
 import { playSuccessHaptic } from "#utils/haptics";
 import { showErrorToast, showUndoToast } from "#utils/toasts";
 
+const TOGETHER_TEXTS = {
+  intro: "You’re both free at these times in the next two weeks.",
+  emptyTitle: "A full two weeks",
+  emptyMessage: "Ideas appear when you’re both free for two hours or more.",
+};
+const APART_TEXTS = {
+  intro:
+    "You’re apart, but both awake and free at these times, shown on your clock.",
+  emptyTitle: "Your days just miss each other",
+  emptyMessage:
+    "Ideas appear when you’re both awake and free for two hours or more.",
+};
+
 export function IdeasPane() {
   const navigation = useNavigation();
   const today = useLocalDate();
   const { query, gaps, planIdea } = useIdeas();
+  const texts = query.data?.distance ? APART_TEXTS : TOGETHER_TEXTS;
 
   async function handlePlan(gap, idea) {
     try {
@@ -39,17 +53,15 @@ export function IdeasPane() {
       header={
         gaps?.length > 0 ? (
           <Text variant="caption" className="px-1">
-            {query.data.distance
-              ? "You’re apart, but both awake and free at these times, shown on your clock."
-              : "You’re both free at these times in the next two weeks."}
+            {texts.intro}
           </Text>
         ) : null
       }
       empty={
         <EmptyState
           icon={Lightbulb}
-          title="A full two weeks"
-          message="Ideas appear when you’re both free for two hours or more."
+          title={texts.emptyTitle}
+          message={texts.emptyMessage}
           actionLabel="Open the calendar"
           onAction={() => navigation.setParams({ segment: "events" })}
         />
