@@ -1,11 +1,16 @@
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 
 test("both partners save towards a goal and reach it", async ({
   couple,
   alex,
 }) => {
   const { page } = alex;
-  const pressButton = (name) => page.getByRole("button", { name }).click();
+
   const getVisibleText = (text) =>
     page.getByText(text).filter({ visible: true });
   await alex.openTab("Us");
@@ -13,13 +18,13 @@ test("both partners save towards a goal and reach it", async ({
   await expect(page.getByText("Save up together")).toBeVisible();
   await checkScreen(page, "goals-empty");
 
-  await pressButton("Add a goal");
+  await pressButton(page, "New goal");
   await page
     .getByLabel("What are you saving for?")
     .fill("A sofa that fits us both");
   await page.getByLabel("Target").fill("1200");
   await checkScreen(page, "goal-editor");
-  await pressButton("Save goal");
+  await pressButton(page, "Save goal");
   await expect(getVisibleText("€1,200.00 to go")).toBeVisible();
 
   const { goals } = await couple.sam.get("/goals");
@@ -30,19 +35,19 @@ test("both partners save towards a goal and reach it", async ({
   await expect(getVisibleText("€450.00 to go")).toBeVisible();
   await checkScreen(page, "goals");
 
-  await pressButton("A sofa that fits us both");
-  await pressButton("Take out");
+  await pressButton(page, "A sofa that fits us both");
+  await pressButton(page, "Take out");
   await page.getByLabel("Amount").fill("12,40");
   await checkScreen(page, "deposit-editor");
-  await pressButton("Save withdrawal");
+  await pressButton(page, "Save withdrawal");
   await expect(getVisibleText("€462.40 to go")).toBeVisible();
   await checkScreen(page, "goal");
 
-  await pressButton("Add money");
+  await pressButton(page, "Add money");
   await page.getByLabel("Amount").fill("462.40");
-  await pressButton("Save deposit");
+  await pressButton(page, "Save deposit");
   await expect(page.getByText("You did it together")).toBeVisible();
   await checkScreen(page, "goal-reached");
-  await pressButton("Lovely");
+  await pressButton(page, "Lovely");
   await expect(page.getByText("You did it together")).toBeHidden();
 });

@@ -1,5 +1,12 @@
 import { uploadVideo } from "@twomorrow/dev/media/uploads";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkLoadStates,
+  checkScreen,
+  expect,
+  getButton,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import {
   attachPhotos,
   createMemory,
@@ -7,8 +14,10 @@ import {
 } from "@twomorrow/test/memories";
 import { startMemory } from "@twomorrow/test/memoryScreens";
 
+const WITH_MOTION = { reducedMotion: "no-preference" };
+
 async function fillExpense(page, { name, amount, payer }) {
-  await page.getByRole("button", { name: "Add expense" }).click();
+  await pressButton(page, "Add expense");
   await page.getByRole("textbox", { name: "What was it for?" }).fill(name);
   await page.getByRole("textbox", { name: "Amount" }).fill(amount);
   await page.getByRole("radio", { name: payer }).click();
@@ -25,32 +34,30 @@ test("acceptance 9: 80.00 and 20.00 leave 30.00 owed, and settling locks the exp
     payer: "You",
   });
   await checkScreen(alex.page, "expense-sheet");
-  await alex.page.getByRole("button", { name: "Save expense" }).click();
+  await pressButton(alex.page, "Save expense");
   await fillExpense(alex.page, {
     name: "Picnic",
     amount: "20,00",
     payer: "Sam",
   });
-  await alex.page.getByRole("button", { name: "Save expense" }).click();
+  await pressButton(alex.page, "Save expense");
   await expect(alex.page.getByText("Sam owes you €30.00")).toBeVisible();
-  await alex.page.getByRole("button", { name: "Save memory" }).click();
+  await pressButton(alex.page, "Save memory");
 
   await sam.openTab("Memories");
   await expect(sam.page.getByText("You owe Alex €30.00")).toBeVisible();
-  await sam.page.getByRole("button", { name: "To settle" }).click();
+  await pressButton(sam.page, "To settle");
   await sam.page.getByText("All together").waitFor();
   await checkScreen(sam.page, "unsettled");
-  await sam.page.getByRole("button", { name: "The lake" }).click();
+  await pressButton(sam.page, "The lake");
   await checkScreen(sam.page, "memory-expenses");
-  await sam.page.getByRole("button", { name: "Mark as settled" }).click();
-  await sam.page.getByRole("button", { name: "Settled", exact: true }).click();
+  await pressButton(sam.page, "Mark as settled");
+  await pressButton(sam.page, "Settled", { exact: true });
 
   for (const { page } of [alex, sam]) {
     await expect(page.getByText("All settled", { exact: true })).toBeVisible();
     await expect(page.getByText("Car hire")).toBeVisible();
-    await expect(
-      page.getByRole("button", { name: /Car hire|Picnic|Add expense/ }),
-    ).toHaveCount(0);
+    await expect(getButton(page, /Car hire|Picnic|Add expense/)).toHaveCount(0);
   }
 });
 
@@ -62,20 +69,20 @@ test("a memory is found by search, deleted and restored", async ({
   await createMemory(couple.sam, { title: "Moving day" });
   const { page, openTab } = await openPhone(couple.alex);
   await openTab("Memories");
-  await page.getByRole("button", { name: "Search", exact: true }).click();
+  await pressButton(page, "Search", { exact: true });
   await page
     .getByRole("textbox", { name: "Search your memories" })
     .fill("cafe");
   await expect(page.getByText("Moving day")).toBeHidden();
 
-  await page.getByRole("button", { name: "Café in the rain" }).click();
-  await page.getByRole("button", { name: "Delete memory" }).click();
+  await pressButton(page, "Café in the rain");
+  await pressButton(page, "Edit memory");
+  await pressButton(page, "Delete memory");
+  await pressButton(page, "Delete", { exact: true });
   await expect.poll(() => listMemoryTitles(couple.sam)).toEqual(["Moving day"]);
-  await page.getByRole("button", { name: "Clear search" }).click();
-  await page
-    .getByRole("button", { name: "Recently deleted", exact: true })
-    .click();
-  const restoreButton = page.getByRole("button", { name: "Restore Café" });
+  await pressButton(page, "Clear search");
+  await pressButton(page, "Recently deleted", { exact: true });
+  const restoreButton = getButton(page, "Restore Café");
   await restoreButton.waitFor();
   await checkScreen(page, "memories-deleted");
   await restoreButton.click();
@@ -89,9 +96,7 @@ test("the diary cycles a cover through thumbnails only", async ({
 }) => {
   const memory = await createMemory(couple.sam);
   const [, second] = await attachPhotos(couple.sam, memory, 2);
-  const { page, openTab } = await openPhone(couple.alex, {
-    reducedMotion: "no-preference",
-  });
+  const { page, openTab } = await openPhone(couple.alex, WITH_MOTION);
   const requestedUrls = [];
   page.on("request", (request) => requestedUrls.push(request.url()));
 
@@ -109,9 +114,9 @@ test("the film opens at ten items and plays from its title card to its closing c
 }) => {
   const memory = await createMemory(couple.sam, { placeName: "Bracciano" });
   await attachPhotos(couple.sam, memory, 9);
-  const { page, openTab } = await openPhone(couple.alex);
+  const { page, openTab } = await openPhone(couple.alex, WITH_MOTION);
   await openTab("Connect");
-  await page.getByRole("button", { name: "Extras" }).click();
+  await pressButton(page, "Extras");
   await expect(page.getByText("1 more photo or video to go")).toBeVisible();
 
   const mediaKey = await uploadVideo(couple.sam, {
@@ -119,19 +124,36 @@ test("the film opens at ten items and plays from its title card to its closing c
     durationSeconds: 6,
   });
   await couple.sam.post(`/memories/${memory.id}/attachments`, { mediaKey });
-  await page.getByRole("button", { name: "Play your film" }).click();
+  await pressButton(page, "Play your film");
   await expect(page.getByText("Our story so far")).toBeVisible();
   await expect(page.getByText("6 March 2027 · Bracciano")).toBeVisible();
+  await pressButton(page, "Next");
   await page.waitForFunction(
     () => document.querySelector("video")?.currentTime > 0,
   );
-  await page.getByRole("button", { name: "Pause" }).click();
+  await pressButton(page, "Pause");
   await checkScreen(page, "film");
 
-  const nextButton = page.getByRole("button", { name: "Next", exact: true });
-  while (await nextButton.isVisible()) await nextButton.click();
+  for (let position = 2; position <= 10; position += 1) {
+    await pressButton(page, "Next");
+  }
   await expect(
     page.getByRole("heading", { name: "To be continued" }),
   ).toBeVisible();
   await checkScreen(page, "film-closing");
+});
+
+test("the diary shows its loading, failed and offline states, then its memories", async ({
+  couple,
+  alex,
+}) => {
+  const memory = await createMemory(couple.sam);
+
+  await checkLoadStates(alex, {
+    name: "diary",
+    path: "/memories",
+    openScreen: () => alex.openTab("Memories"),
+  });
+
+  await expect(getButton(alex.page, memory.title)).toBeVisible();
 });

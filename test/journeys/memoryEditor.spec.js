@@ -1,5 +1,11 @@
 import { createVideo } from "@twomorrow/dev/media/video";
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  getButton,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { attachPhotos, createMemory } from "@twomorrow/test/memories";
 import {
   buildPhotoFile,
@@ -47,10 +53,8 @@ test("acceptance 8: selecting 51 items attaches 50 and shows the limit", async (
     "A memory holds up to 50 photos and videos.",
     UPLOAD_TIMEOUT,
   );
-  await expect(
-    page.getByRole("button", { name: /^(Photo|Video) \d+ of 50/ }),
-  ).toHaveCount(50);
-  await page.getByRole("button", { name: "Save memory" }).click();
+  await expect(getButton(page, /^(Photo|Video) \d+ of 50/)).toHaveCount(50);
+  await pressButton(page, "Save memory");
   await expect
     .poll(
       async () =>
@@ -74,18 +78,18 @@ test("a memory written offline survives two restarts and reaches the partner who
   await checkScreen(page, "memory-editor-new");
   await page.getByRole("textbox", { name: "The story" }).fill("One blanket.");
   await pickFiles(page, [await buildPhotoFile(1), await buildPhotoFile(2)]);
-  await page.getByRole("button", { name: "Photo 2 of 2" }).waitFor();
-  await page.getByRole("button", { name: "Record a voice note" }).click();
+  await getButton(page, "Photo 2 of 2").waitFor();
+  await pressButton(page, "Record a voice note");
   await page.getByText(/^0:0[2-9]/).waitFor();
-  await page.getByRole("button", { name: "Stop recording" }).click();
-  await page.getByRole("button", { name: "Delete voice note" }).waitFor();
+  await pressButton(page, "Stop recording");
+  await getButton(page, "Delete voice note").waitFor();
   await checkScreen(page, "memory-editor-draft");
 
   await alex.restart();
   await alex.openTab("Memories");
-  await page.getByRole("button", { name: "Your draft" }).click();
-  await page.getByRole("button", { name: "Save memory" }).click();
-  await page.getByRole("button", { name: "Photo 2 of 2, Waiting" }).waitFor();
+  await pressButton(page, "Your draft");
+  await pressButton(page, "Save memory");
+  await getButton(page, "Photo 2 of 2, Waiting").waitFor();
   await alex.restart();
   await openMemory(alex, "Midnight on the roof");
   await checkScreen(page, "memory-offline");
@@ -114,19 +118,18 @@ test("the editor changes the order, the cover and the trip", async ({
   );
   const alex = await openPhone(couple.alex);
   const { page } = alex;
-  const getTile = (position) =>
-    page.getByRole("button", { name: `Photo ${position} of` });
+  const getTile = (position) => getButton(page, `Photo ${position} of`);
   await openMemory(alex, memory.title);
-  await page.getByRole("button", { name: "Edit memory" }).click();
+  await pressButton(page, "Edit memory");
 
-  await page.getByRole("button", { name: "Trip", exact: true }).click();
-  await page.getByRole("button", { name: trip.title }).click();
+  await pressButton(page, "Trip", { exact: true });
+  await pressButton(page, trip.title);
   await dragTile(page, getTile(1), getTile(3));
   await getTile(4).click();
-  await page.getByRole("button", { name: "Move earlier" }).click();
+  await pressButton(page, "Move earlier");
   await checkScreen(page, "memory-attachment-sheet");
-  await page.getByRole("button", { name: "Make it the cover" }).click();
-  await page.getByRole("button", { name: "Save memory" }).click();
+  await pressButton(page, "Make it the cover");
+  await pressButton(page, "Save memory");
 
   await expect
     .poll(() => getNewestMemory(couple.sam))
@@ -135,8 +138,8 @@ test("the editor changes the order, the cover and the trip", async ({
       coverId: fourth.id,
       attachments: [second, third, fourth, first].map(({ id }) => ({ id })),
     });
-  await page.getByRole("button", { name: trip.title }).click();
-  await expect(page.getByRole("button", { name: memory.title })).toBeVisible();
+  await pressButton(page, trip.title);
+  await expect(getButton(page, memory.title)).toBeVisible();
 });
 
 test("a memory made at 21:30 in New York is filed under that evening", async ({
@@ -148,7 +151,7 @@ test("a memory made at 21:30 in New York is filed under that evening", async ({
   const alex = await openPhone(couple.alex, { timezoneId: "America/New_York" });
 
   await startMemory(alex, "Late pizza");
-  await alex.page.getByRole("button", { name: "Save memory" }).click();
+  await pressButton(alex.page, "Save memory");
 
   await expect(alex.page.getByText("Monday 15 March").last()).toBeVisible();
   await expect

@@ -1,28 +1,29 @@
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 
 function getCheckbox({ page }, name) {
   return page.getByRole("checkbox", { name, exact: true });
 }
 
-function pressButton({ page }, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 async function addTodo(phone, text) {
   await phone.page.getByLabel("New to-do").fill(text);
-  await pressButton(phone, "Add to-do");
+  await pressButton(phone.page, "Add to-do");
   await expect(getCheckbox(phone, text)).toBeVisible();
 }
 
 async function renameTodo(phone, text, newText) {
-  await pressButton(phone, `Edit ${text}`);
+  await pressButton(phone.page, `Edit ${text}`);
   await phone.page.getByLabel("What needs doing?").fill(newText);
-  await pressButton(phone, "Save");
+  await pressButton(phone.page, "Save to-do");
 }
 
 async function deleteTodo(phone, text) {
-  await pressButton(phone, `Edit ${text}`);
-  await pressButton(phone, "Delete");
+  await pressButton(phone.page, `Edit ${text}`);
+  await pressButton(phone.page, "Delete to-do");
 }
 
 /** A done to-do is written with "✓ " before its text. */
@@ -48,14 +49,14 @@ test("a to-do is added, assigned, ticked, deleted and restored live", async ({
   await checkScreen(alex.page, "todos-empty");
 
   await addTodo(alex, "Milk");
-  await pressButton(sam, "Edit Milk");
+  await pressButton(sam.page, "Edit Milk");
   await sam.page.getByRole("radio", { name: "You", exact: true }).click();
   await checkScreen(sam.page, "todo-editor");
-  await pressButton(sam, "Save");
+  await pressButton(sam.page, "Save to-do");
   await expect(alex.page.getByLabel("Edit Milk (Sam)")).toBeVisible();
 
   await getCheckbox(sam, "Milk").click();
-  await pressButton(alex, "Delete Milk");
+  await pressButton(alex.page, "Delete Milk");
   await expectTodos(sam, []);
 
   await alex.page.getByText("Undo").click();

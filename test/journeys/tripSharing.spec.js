@@ -53,7 +53,7 @@ test("acceptance 10: the shared image shows the title, both places and the dista
   await alex.openTab("Trips");
   await expect(page.getByText("Where to, you two?")).toBeVisible();
   await checkScreen(page, "trips-empty");
-  await pressButton(page, "Plan a trip");
+  await pressButton(page, "New trip");
   await page.getByLabel("Title").fill("Our slow week north");
   await pressButton(page, "First day");
   await pressButton(page, /^3 March 2027/);
@@ -115,7 +115,7 @@ test("the card holds one stop, twenty stops under a long title, and the date lin
   await openTab("Trips");
 
   for (const [name, { title, stops }] of Object.entries(trips)) {
-    await page.getByRole("button", { name: title }).click();
+    await pressButton(page, title);
     await pressButton(page, "Share card");
     const card = page.getByTestId("share-card");
     await expect(card).toContainText(

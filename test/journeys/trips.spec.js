@@ -1,4 +1,10 @@
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  getButton,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 import { stubMapbox } from "@twomorrow/test/mapboxStub";
 import { searchPlace } from "@twomorrow/test/places";
 import { createTrip, findStops, FLORENCE, ROME } from "@twomorrow/test/trips";
@@ -11,8 +17,8 @@ test("stops edited offline survive a restart and merge with the partner's rename
   const phone = await openPhone(couple.alex);
   const { page } = phone;
   await phone.openTab("Trips");
-  await page.getByRole("button", { name: trip.title }).click();
-  await page.getByRole("button", { name: "Edit trip" }).click();
+  await pressButton(page, trip.title);
+  await pressButton(page, "Edit trip");
   const sheet = await searchPlace(page, "Add a stop", "sien");
   await expect(sheet.getByText("Tuscany, Italy")).toBeVisible();
   await checkScreen(page, "place-search");
@@ -22,10 +28,10 @@ test("stops edited offline survive a restart and merge with the partner's rename
   await phone.goOffline();
   await searchPlace(page, "Add a stop", "Nonna’s farm");
   await sheet.getByText("Use “Nonna’s farm”").click();
-  await page.getByRole("button", { name: "Move Siena earlier" }).click();
+  await pressButton(page, "Move Siena earlier");
   await checkScreen(page, "trip-editor");
-  await page.getByRole("button", { name: "Save trip" }).click();
-  await expect(page.getByRole("button", { name: "Share card" })).toBeVisible();
+  await pressButton(page, "Save trip");
+  await expect(getButton(page, "Share card")).toBeVisible();
   await couple.sam.patch(`/trips/${trip.id}`, { title: "North, slowly" });
   await phone.restart();
   await phone.openTab("Trips");

@@ -1,4 +1,9 @@
-import { checkScreen, expect, test } from "@twomorrow/test/journey";
+import {
+  checkScreen,
+  expect,
+  pressButton,
+  test,
+} from "@twomorrow/test/journey";
 
 test("a wish made offline reaches the partner, who fulfils it", async ({
   alex,
@@ -14,12 +19,12 @@ test("a wish made offline reaches the partner, who fulfils it", async ({
   await checkScreen(page, "wishes-empty");
 
   await alex.goOffline();
-  await page.getByRole("button", { name: "Add a wish" }).click();
+  await pressButton(page, "New wish");
   await page.getByRole("textbox", { name: "Wish" }).fill("The green scarf");
   await page.getByRole("textbox", { name: "Note" }).fill("Moss, not mint.");
   await page.getByRole("textbox", { name: "Link" }).fill("shop.example/x");
   await checkScreen(page, "wish-editor");
-  await page.getByRole("button", { name: "Save wish" }).click();
+  await pressButton(page, "Save wish");
   await expect(page.getByRole("link", { name: "shop.example" })).toBeVisible();
   await alex.api.post("/wishes", {
     title: "A whole Sunday with no plans, no phones and a very long breakfast",

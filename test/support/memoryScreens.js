@@ -1,13 +1,14 @@
 import { drawPicture } from "@twomorrow/dev/media/pictures";
+import { pressButton } from "./buttons.js";
 
 export async function openMemory(phone, title) {
   await phone.openTab("Memories");
-  await phone.page.getByRole("button", { name: title }).click();
+  await pressButton(phone.page, title);
 }
 
 export async function startMemory(phone, title) {
   await phone.openTab("Memories");
-  await phone.page.getByRole("button", { name: "New memory" }).click();
+  await pressButton(phone.page, "New memory");
   await phone.page.getByRole("textbox", { name: "Title" }).fill(title);
 }
 
@@ -18,6 +19,6 @@ export async function buildPhotoFile(seed, size) {
 
 export async function pickFiles(page, files) {
   const pendingChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Add photos and videos" }).click();
+  await pressButton(page, "Add photos and videos");
   await (await pendingChooser).setFiles(files);
 }

@@ -1,6 +1,8 @@
+import { pressButton } from "./buttons.js";
+
 /** Opens a place sheet with the button `buttonName`, types `text` and returns the sheet. */
 export async function searchPlace(page, buttonName, text) {
-  await page.getByRole("button", { name: buttonName, exact: true }).click();
+  await pressButton(page, buttonName, { exact: true });
   await page.getByRole("textbox", { name: "Search for a place" }).fill(text);
   return page.getByRole("dialog");
 }

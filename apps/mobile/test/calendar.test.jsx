@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { screens } from "../src/app/calendar/screens";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { CalendarActions } from "#components/Calendar/CalendarActions";
 import { CalendarPane } from "#components/Calendar/CalendarPane";
+import { screens } from "../src/app/calendar/screens";
 import { createErrorResponse } from "./support/apiStub";
+import { pressButton } from "./support/press";
 import { renderWithApp } from "./support/render";
 
 const BINS = {
@@ -51,13 +52,6 @@ async function renderCalendar(
   );
   await screen.findByText(event.title);
   return app;
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 async function waitForPatchBody(api) {

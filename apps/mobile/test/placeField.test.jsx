@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { PlaceField } from "#components/Place/PlaceField";
 import { NO_RESPONSE } from "./support/apiStub";
+import { pressText } from "./support/press";
 import { renderWithApp } from "./support/render";
 
 const POSITION = { lat: 42.10273, lng: 12.17561 };
@@ -32,10 +33,6 @@ async function openField(value = null) {
 
 function typeSearch(text) {
   fireEvent.changeText(screen.getByLabelText("Search for a place"), text);
-}
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 test("a suggestion brings its coordinates", async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { TodosPane } from "#components/Todos/TodosPane";
 import { NO_RESPONSE } from "./support/apiStub";
 import { PARTNER } from "./support/fixtures";
+import { pressButton } from "./support/press";
 import { renderWithApp } from "./support/render";
 
 const MILK = {
@@ -26,10 +27,6 @@ async function renderTodos() {
   return app;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
 function typeNewTodo(text) {
   fireEvent.changeText(screen.getByLabelText("New to-do"), text);
   return screen.findByDisplayValue(text);
@@ -39,7 +36,7 @@ test("a new to-do shows before the server replies, and the field empties", async
   await renderTodos();
 
   await typeNewTodo("Eggs");
-  pressButton("Add to-do");
+  await pressButton("Add to-do");
 
   expect(
     await screen.findByRole("checkbox", { name: "Eggs" }),
@@ -54,7 +51,7 @@ test("text over the limit gets a message and stays in the field", async () => {
   const text = "a".repeat(301);
 
   await typeNewTodo(text);
-  pressButton("Add to-do");
+  await pressButton("Add to-do");
 
   expect(await screen.findByText(/300 characters or fewer/)).toBeOnTheScreen();
   expect(screen.getByLabelText("New to-do")).toHaveDisplayValue(text);
@@ -77,10 +74,10 @@ test("a tick whose request timed out survives a stale list", async () => {
 test("the editor sends only the field that changed", async () => {
   const { api } = await renderTodos();
 
-  pressButton("Edit Milk");
+  await pressButton("Edit Milk");
   fireEvent.press(await screen.findByRole("radio", { name: "Sam" }));
   await screen.findByRole("radio", { name: "Sam", checked: true });
-  pressButton("Save");
+  await pressButton("Save to-do");
 
   await waitFor(() =>
     expect(api.listRequests("PATCH /todos/milk")[0].body).toEqual({
@@ -92,8 +89,8 @@ test("the editor sends only the field that changed", async () => {
 test("undo restores a to-do while offline", async () => {
   const { setOnline } = await renderTodos();
   await setOnline(false);
-  pressButton("Edit Milk");
-  pressButton("Delete");
+  await pressButton("Edit Milk");
+  await pressButton("Delete to-do");
   await screen.findByText("One list for you both");
 
   fireEvent.press(await screen.findByText("Undo"));

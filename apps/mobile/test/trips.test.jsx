@@ -4,6 +4,7 @@ import TripShareScreen from "#app/trips/TripShareScreen";
 import TripsScreen from "#app/trips/TripsScreen";
 import { describeTripTiming } from "#utils/tripText";
 import { createFakeServices } from "./support/fakeServices";
+import { pressButton } from "./support/press";
 import { renderWithApp } from "./support/render";
 
 const ROME = { placeName: "Rome", lat: 41.89193, lng: 12.51133 };
@@ -27,14 +28,6 @@ function renderScreen(Screen, { routes, mapboxToken } = {}) {
       ...routes,
     },
     services: { config: { ...createFakeServices().config, mapboxToken } },
-  });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  // Not returned: a handler that awaits a dialog would keep `act` pending.
-  await act(async () => {
-    fireEvent.press(button);
   });
 }
 

@@ -10,8 +10,11 @@ function useHasNewMemoryDraft() {
   const draftKeys = getMemoryDraftKeys(EMPTY_MEMORY, { isNew: true });
   const [fields] = useDraft(draftKeys.fields, {});
   const [edits] = useDraft(draftKeys.edits, NO_EDITS);
+  const [expense] = useDraft(draftKeys.expense);
   const hasEdits = buildEditWrites(EMPTY_MEMORY, edits).length > 0;
-  return Boolean(fields.title || fields.text || fields.place) || hasEdits;
+  return (
+    Boolean(fields.title || fields.text || fields.place || expense) || hasEdits
+  );
 }
 
 /** Which of the diary's side lists have anything in them. */

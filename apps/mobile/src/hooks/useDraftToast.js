@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { showToast } from "#utils/toasts";
 
-/** Says that the draft was kept when the screen is left. Call the returned function to suppress it. */
+/** Says that the draft was kept when the screen is left, except during an action passed to the result. */
 export function useDraftToast(hasDraft) {
   const navigation = useNavigation();
   const isSuppressed = useRef(false);
@@ -14,7 +14,12 @@ export function useDraftToast(hasDraft) {
     });
   }, [hasDraft, navigation]);
 
-  return function suppressToast() {
+  return async function runWithoutToast(action) {
     isSuppressed.current = true;
+    try {
+      await action();
+    } finally {
+      isSuppressed.current = false;
+    }
   };
 }

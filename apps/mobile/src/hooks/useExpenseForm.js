@@ -4,7 +4,7 @@ import {
   formatAmountInput,
   parseAmount,
 } from "@twomorrow/rules";
-import { useForm } from "react-hook-form";
+import { useDraftForm } from "#hooks/useDraftForm";
 import { useMe } from "#hooks/useMe";
 import { createId } from "#utils/createId";
 import { setFormError } from "#utils/setFormError";
@@ -18,15 +18,20 @@ function buildFormValues({ name, amountCents, currency, payerId }) {
   };
 }
 
-/** Edits `original`, or a new expense if it is null. `onChange` gets `{ original, expense }`. */
+/**
+ * Edits `original`, or a new expense, drafted under `newDraftKey`, if it is null.
+ * `onChange` gets `{ original, expense }`.
+ */
 export function useExpenseForm({
   original,
+  newDraftKey,
   defaultCurrency,
   onChange,
   onDone,
 }) {
   const me = useMe();
-  const form = useForm({
+  const draftKey = original ? `expense:${original.id}` : newDraftKey;
+  const form = useDraftForm(draftKey, {
     resolver: yupResolver(expenseFormSchema),
     defaultValues: original
       ? buildFormValues(original)
@@ -36,6 +41,7 @@ export function useExpenseForm({
   async function submitChange(expense) {
     try {
       await onChange({ original, expense });
+      form.clearDraft();
       onDone();
     } catch (error) {
       setFormError(form, error);
@@ -54,6 +60,6 @@ export function useExpenseForm({
   return {
     form,
     saveExpense: form.handleSubmit(saveValues),
-    removeExpense: () => submitChange(null),
+    deleteExpense: () => submitChange(null),
   };
 }

@@ -1,7 +1,7 @@
 import { MAX_EVENT_NOTE_LENGTH } from "@twomorrow/rules";
 import { RoutineFields } from "#components/EventEditor/RoutineFields";
 import { WhenFields } from "#components/EventEditor/WhenFields";
-import { RecordEditor } from "#components/RecordEditor/RecordEditor";
+import { RecordEditor } from "#components/Record/RecordEditor";
 import { Card } from "#components/ui/Card";
 import { ChoiceChips } from "#components/ui/ChoiceChips";
 import { FormField } from "#components/ui/FormField";

@@ -1,6 +1,6 @@
 import { AmountField } from "#components/Money/AmountField";
 import { CurrencyField } from "#components/Money/CurrencyField";
-import { RecordEditor } from "#components/RecordEditor/RecordEditor";
+import { RecordEditor } from "#components/Record/RecordEditor";
 import { Card } from "#components/ui/Card";
 import { FormField } from "#components/ui/FormField";
 import { Text } from "#components/ui/Text";

@@ -1,7 +1,6 @@
 import { useState } from "react";
-import { MemoryFallback } from "#components/Memory/MemoryFallback";
+import { MemoryBoundary } from "#components/Memory/MemoryBoundary";
 import { MemoryForm } from "#components/MemoryEditor/MemoryForm";
-import { useMemory } from "#hooks/useMemory";
 import { useLocalDate } from "#hooks/useNow";
 import { useTrip } from "#hooks/useTrip";
 import { createId } from "#utils/createId";
@@ -19,16 +18,12 @@ function NewMemoryForm({ tripId = null }) {
   return <MemoryForm memory={memory} isNew />;
 }
 
-function ExistingMemoryForm({ id }) {
-  const { query, memory, isPurged } = useMemory(id);
-  if (!memory) return <MemoryFallback query={query} isPurged={isPurged} />;
-  return <MemoryForm memory={memory} />;
-}
-
 export default function MemoryEditorScreen({ route }) {
   const { id, tripId } = route.params ?? {};
   return id ? (
-    <ExistingMemoryForm id={id} />
+    <MemoryBoundary id={id}>
+      {(memory) => <MemoryForm memory={memory} />}
+    </MemoryBoundary>
   ) : (
     <NewMemoryForm tripId={tripId} />
   );

@@ -24,9 +24,7 @@ export default function TripsScreen({ navigation }) {
       title="Trips"
       scroll={false}
       refreshing={query.isRefetching}
-      actions={
-        <IconButton icon={Plus} label="Plan a trip" onPress={planTrip} />
-      }
+      actions={<IconButton icon={Plus} label="New trip" onPress={planTrip} />}
       header={
         hasTrips && (
           <SegmentedControl

@@ -1,11 +1,14 @@
 import { useIsFetching } from "@tanstack/react-query";
 import { CalendarActions } from "#components/Calendar/CalendarActions";
 import { CalendarPane } from "#components/Calendar/CalendarPane";
+import { GoalActions } from "#components/Goals/GoalActions";
 import { GoalsPane } from "#components/Goals/GoalsPane";
 import { IdeasPane } from "#components/Ideas/IdeasPane";
 import { TodosPane } from "#components/Todos/TodosPane";
 import { Screen } from "#components/ui/Screen";
 import { SegmentedControl } from "#components/ui/SegmentedControl";
+import { PlanPrefetch } from "#components/Us/PlanPrefetch";
+import { WishActions } from "#components/Wishes/WishActions";
 import { WishesPane } from "#components/Wishes/WishesPane";
 
 // Each value is also the root of that pane's query keys.
@@ -17,8 +20,13 @@ const SEGMENTS = [
     Pane: CalendarPane,
     Actions: CalendarActions,
   },
-  { value: "wishes", label: "Wishlists", Pane: WishesPane },
-  { value: "goals", label: "Savings", Pane: GoalsPane },
+  {
+    value: "wishes",
+    label: "Wishlists",
+    Pane: WishesPane,
+    Actions: WishActions,
+  },
+  { value: "goals", label: "Savings", Pane: GoalsPane, Actions: GoalActions },
   { value: "ideas", label: "Ideas", Pane: IdeasPane },
 ];
 
@@ -46,6 +54,7 @@ export default function UsScreen({ navigation, route }) {
       }
     >
       <Pane />
+      <PlanPrefetch />
     </Screen>
   );
 }

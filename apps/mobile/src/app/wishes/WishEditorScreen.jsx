@@ -1,5 +1,5 @@
 import { MAX_WISH_NOTE_LENGTH, wishSchema } from "@twomorrow/rules";
-import { RecordEditor } from "#components/RecordEditor/RecordEditor";
+import { RecordEditor } from "#components/Record/RecordEditor";
 import { Card } from "#components/ui/Card";
 import { FormField } from "#components/ui/FormField";
 import { useRecordForm } from "#hooks/useRecordForm";
@@ -29,6 +29,7 @@ export default function WishEditorScreen({ navigation, route }) {
       noun="wish"
       form={form}
       submit={submit}
+      deleteMessage="It comes off your wishlist."
       onDelete={wish && deleteWish}
     >
       <Card>

@@ -9,6 +9,7 @@ import { useEventWrites } from "#hooks/useEventWrites";
 import { confirmAction } from "#utils/confirm";
 import { formatDayMonth } from "#utils/format";
 import { showErrorToast, showUndoToast } from "#utils/toasts";
+import { confirmDeletion } from "../Record/confirmDeletion";
 
 export function OccurrenceActions({ occurrence, onDone }) {
   const navigation = useNavigation();
@@ -30,28 +31,23 @@ export function OccurrenceActions({ occurrence, onDone }) {
     );
   }
 
-  async function confirmWrite(question, applyWrite) {
-    if (!(await confirmAction({ ...question, destructive: true }))) return;
-    onDone();
-    applyWrite().catch(showErrorToast);
-  }
-
-  function endRoutine() {
-    const question = {
+  async function endRoutine() {
+    const isConfirmed = await confirmAction({
       title: "End this routine here?",
       message: "This one and all that follow will go. Earlier ones stay.",
       confirmLabel: "End it",
-    };
-    return confirmWrite(question, () => writes.endRoutineBefore(occurrence));
+      cancelLabel: "Keep it",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    onDone();
+    writes.endRoutineBefore(occurrence).catch(showErrorToast);
   }
 
-  function deleteEvent() {
-    const question = {
-      title: `Delete this ${noun}?`,
-      message: "It goes from the calendar for you both.",
-      confirmLabel: "Delete",
-    };
-    return confirmWrite(question, () => writes.deleteRecord(event));
+  async function deleteEvent() {
+    if (!(await confirmDeletion(noun))) return;
+    onDone();
+    writes.deleteRecord(event).catch(showErrorToast);
   }
 
   return (

@@ -1,43 +1,33 @@
 import { AmountField } from "#components/Money/AmountField";
 import { CurrencyField } from "#components/Money/CurrencyField";
-import { Button } from "#components/ui/Button";
+import { RecordSheet } from "#components/Record/RecordSheet";
 import { ChoiceChips } from "#components/ui/ChoiceChips";
-import { ErrorText } from "#components/ui/ErrorText";
 import { FormField } from "#components/ui/FormField";
-import { Sheet } from "#components/ui/Sheet";
 import { useExpenseForm } from "#hooks/useExpenseForm";
 import { useMembers } from "#hooks/useMembers";
-import { confirmAction, confirmDiscard } from "#utils/confirm";
+import { confirmDeletion } from "../Record/confirmDeletion";
 
-export function ExpenseSheet({ original, defaultCurrency, onChange, onClose }) {
+/** `formOptions` go to `useExpenseForm`. */
+export function ExpenseSheet({ original, onClose, ...formOptions }) {
   const members = useMembers();
-  const { form, saveExpense, removeExpense } = useExpenseForm({
+  const { form, saveExpense, deleteExpense } = useExpenseForm({
+    ...formOptions,
     original,
-    defaultCurrency,
-    onChange,
     onDone: onClose,
   });
   const { control } = form;
-  const { errors, isDirty, isSubmitting } = form.formState;
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
-  async function handleRemove() {
-    const isConfirmed = await confirmAction({
-      title: "Remove this expense?",
-      confirmLabel: "Remove",
-      destructive: true,
-    });
-    if (isConfirmed) await removeExpense();
+  async function handleDelete() {
+    if (await confirmDeletion("expense")) await deleteExpense();
   }
 
   return (
-    <Sheet
-      visible
-      title={original ? "Edit expense" : "New expense"}
-      onClose={handleClose}
+    <RecordSheet
+      noun="expense"
+      form={form}
+      submit={saveExpense}
+      onDelete={original && handleDelete}
+      onClose={onClose}
     >
       <FormField
         control={control}
@@ -60,20 +50,6 @@ export function ExpenseSheet({ original, defaultCurrency, onChange, onClose }) {
         label="Who paid?"
         options={members.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <ErrorText>{errors.root?.message}</ErrorText>
-      <Button
-        label="Save expense"
-        loading={isSubmitting}
-        onPress={saveExpense}
-        className="mt-1"
-      />
-      {original && (
-        <Button
-          label="Remove expense"
-          variant="danger"
-          onPress={handleRemove}
-        />
-      )}
-    </Sheet>
+    </RecordSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { EXPENSE_LIMIT_MESSAGE, MAX_EXPENSE_COUNT } from "@twomorrow/rules";
+import PenLine from "lucide-react-native/icons/pen-line";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { BalanceSummary } from "#components/Expenses/BalanceSummary";
@@ -8,11 +9,26 @@ import { Card } from "#components/ui/Card";
 import { Chip } from "#components/ui/Chip";
 import { Section } from "#components/ui/Section";
 import { Text } from "#components/ui/Text";
+import { useDraft } from "#hooks/useDraft";
 import { getDefaultCurrency } from "#utils/defaultCurrency";
 import { showErrorToast } from "#utils/toasts";
 
-/** `onChange` gets `{ original, expense }`. `children` follow the balance. */
-export function ExpensesCard({ memory, onChange, children }) {
+function AddExpenseChip({ draftKey, onPress }) {
+  const [draft] = useDraft(draftKey);
+  return (
+    <Chip
+      icon={draft ? PenLine : Plus}
+      label={draft ? "Finish expense" : "Add expense"}
+      onPress={onPress}
+    />
+  );
+}
+
+/**
+ * A new expense is drafted under `draftKey`. `onChange` gets `{ original, expense }`, and
+ * `children` follow the balance.
+ */
+export function ExpensesCard({ memory, draftKey, onChange, children }) {
   const { expenses, settled } = memory;
   const [sheet, setSheet] = useState(null);
 
@@ -26,9 +42,7 @@ export function ExpensesCard({ memory, onChange, children }) {
       <Section
         title="Expenses"
         action={
-          !settled && (
-            <Chip icon={Plus} label="Add expense" onPress={handleAdd} />
-          )
+          !settled && <AddExpenseChip draftKey={draftKey} onPress={handleAdd} />
         }
       >
         {expenses.map((expense) => (
@@ -52,6 +66,7 @@ export function ExpensesCard({ memory, onChange, children }) {
       {sheet && (
         <ExpenseSheet
           original={sheet.original}
+          newDraftKey={draftKey}
           defaultCurrency={expenses.at(-1)?.currency ?? getDefaultCurrency()}
           onChange={onChange}
           onClose={() => setSheet(null)}

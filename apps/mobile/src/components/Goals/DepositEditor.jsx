@@ -1,5 +1,5 @@
 import { AmountField } from "#components/Money/AmountField";
-import { RecordEditor } from "#components/RecordEditor/RecordEditor";
+import { RecordEditor } from "#components/Record/RecordEditor";
 import { Card } from "#components/ui/Card";
 import { ChoiceChips } from "#components/ui/ChoiceChips";
 import { DateField } from "#components/ui/DateField";
@@ -27,6 +27,7 @@ export function DepositEditor({ goal, deposit, isWithdrawal }) {
       noun={isWithdrawal ? "withdrawal" : "deposit"}
       form={form}
       submit={submit}
+      deleteMessage="We’ll count your savings without it."
       onDelete={deposit && deleteDeposit}
     >
       <Card>
@@ -57,7 +58,7 @@ export function DepositEditor({ goal, deposit, isWithdrawal }) {
           control={control}
           name="note"
           label="Note"
-          placeholder="Optional"
+          placeholder={isWithdrawal ? "What it went on" : "Where it came from"}
         />
       </Card>
     </RecordEditor>

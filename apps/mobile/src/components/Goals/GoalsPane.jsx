@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import PiggyBank from "lucide-react-native/icons/piggy-bank";
-import Plus from "lucide-react-native/icons/plus";
 import { GoalCard } from "#components/Goals/GoalCard";
 import { GoalCelebration } from "#components/Goals/GoalCelebration";
-import { Button } from "#components/ui/Button";
 import { EmptyState } from "#components/ui/EmptyState";
 import { PagedList } from "#components/ui/PagedList";
 import { useGoals } from "#hooks/useGoals";
@@ -28,14 +26,10 @@ export function GoalsPane() {
             icon={PiggyBank}
             title="Save up together"
             message="A sofa, a summer away, a rainy day. Set a target and note what each of you puts aside."
+            actionLabel="Set your first goal"
+            onAction={() => navigation.navigate("GoalEditor")}
           />
         }
-      />
-      <Button
-        label="Add a goal"
-        icon={Plus}
-        onPress={() => navigation.navigate("GoalEditor")}
-        className="mx-4 mb-3 mt-2"
       />
       <GoalCelebration goals={goals} />
     </>

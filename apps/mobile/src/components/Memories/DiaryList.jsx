@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { MemoryCard } from "#components/Memories/MemoryCard";
+import { CoverCardSkeleton } from "#components/Record/CoverCardSkeleton";
+import { GroupHeading } from "#components/Record/GroupHeading";
 import { PagedList } from "#components/ui/PagedList";
-import { Text } from "#components/ui/Text";
 import { useIsForeground } from "#hooks/useIsForeground";
 import { useLocalDate } from "#hooks/useNow";
 import { formatWeekdayDate } from "#utils/format";
@@ -26,9 +27,7 @@ export function DiaryList({ memories, ...listProps }) {
     return (
       <>
         {isFirstOfDay && (
-          <Text variant="label" role="heading" className="mb-2.5 mt-1">
-            {formatWeekdayDate(memory.date, today)}
-          </Text>
+          <GroupHeading>{formatWeekdayDate(memory.date, today)}</GroupHeading>
         )}
         <MemoryCard
           memory={memory}
@@ -42,6 +41,7 @@ export function DiaryList({ memories, ...listProps }) {
     <PagedList
       items={memories}
       renderItem={renderMemory}
+      skeleton={<CoverCardSkeleton />}
       initialNumToRender={5}
       keyboardDismissMode="on-drag"
       viewabilityConfig={VIEWABILITY_CONFIG}

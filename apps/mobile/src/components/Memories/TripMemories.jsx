@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
 import { MemoryRow } from "#components/Memories/MemoryRow";
+import { NextPageButton } from "#components/Record/NextPageButton";
 import { Button } from "#components/ui/Button";
 import { Card } from "#components/ui/Card";
 import { QueryFallback } from "#components/ui/QueryFallback";
@@ -12,7 +13,11 @@ import { useMemories } from "#hooks/useMemories";
 function EmptyContent({ query }) {
   if (!query.data) {
     return (
-      <QueryFallback query={query} skeleton={<Skeleton className="h-11" />} />
+      <QueryFallback
+        compact
+        query={query}
+        skeleton={<Skeleton className="h-11" />}
+      />
     );
   }
   return (
@@ -32,15 +37,7 @@ export function TripMemories({ tripId }) {
           <MemoryRow key={memory.id} memory={memory} />
         ))}
         {memories.length === 0 && <EmptyContent query={query} />}
-        {query.hasNextPage && (
-          <Button
-            label="Show earlier memories"
-            variant="ghost"
-            small
-            loading={query.isFetchingNextPage}
-            onPress={query.loadMore}
-          />
-        )}
+        <NextPageButton query={query} label="Show earlier memories" />
         <Button
           label="Add a memory"
           icon={Plus}

@@ -1,47 +1,67 @@
 import { useNavigation } from "@react-navigation/native";
-import { MEMORY_TEXT_MAX_LENGTH } from "@twomorrow/rules";
+import {
+  MEMORY_RETENTION_DAY_COUNT,
+  MEMORY_TEXT_MAX_LENGTH,
+} from "@twomorrow/rules";
 import { ExpensesCard } from "#components/Expenses/ExpensesCard";
 import { VoiceRecorder } from "#components/Media/VoiceRecorder";
 import { AttachmentsCard } from "#components/MemoryEditor/AttachmentsCard";
 import { TripField } from "#components/MemoryEditor/TripField";
 import { PlaceField } from "#components/Place/PlaceField";
-import { RecordEditor } from "#components/RecordEditor/RecordEditor";
+import { RecordEditor } from "#components/Record/RecordEditor";
 import { Card } from "#components/ui/Card";
 import { DateField } from "#components/ui/DateField";
 import { FormField } from "#components/ui/FormField";
 import { useAttachmentEditor } from "#hooks/useAttachmentEditor";
-import { useDraftToast } from "#hooks/useDraftToast";
+import { useExpenseDraft } from "#hooks/useExpenseDraft";
+import { useMemoryActions } from "#hooks/useMemoryActions";
 import { useMemoryEditor } from "#hooks/useMemoryEditor";
 import { useLocalDate } from "#hooks/useNow";
+import { showUndoToast } from "#utils/toasts";
+
+const DELETE_MESSAGE = `It waits in Recently deleted for ${MEMORY_RETENTION_DAY_COUNT} days, where either of you can bring it back.`;
 
 export function MemoryForm({ memory, isNew = false }) {
   const navigation = useNavigation();
   const today = useLocalDate();
   const editor = useMemoryEditor(memory, { isNew, onSaved: handleSaved });
   const attachmentEditor = useAttachmentEditor(editor);
-  const suppressDraftToast = useDraftToast(editor.hasChanges);
+  const expenseDraft = useExpenseDraft(memory, { isNew });
+  const { deleteMemory, restoreMemory } = useMemoryActions(memory);
   const { control } = editor.form;
 
   function handleSaved() {
-    suppressDraftToast();
-    if (isNew) navigation.replace("Memory", { id: memory.id });
-    else navigation.goBack();
+    if (isNew) {
+      expenseDraft.moveToSavedMemory();
+      navigation.replace("Memory", { id: memory.id });
+    } else {
+      navigation.goBack();
+    }
   }
 
   function handleDiscard() {
-    suppressDraftToast();
+    expenseDraft.clearDraft();
     return editor.discardDraft();
+  }
+
+  async function handleDelete() {
+    // Also closes the memory's own screen, which is below this one.
+    navigation.pop(2);
+    await deleteMemory();
+    showUndoToast("Moved to Recently deleted", restoreMemory);
   }
 
   return (
     <RecordEditor
       noun="memory"
-      isNew={isNew}
+
       form={editor.form}
       submit={editor.saveMemory}
-      hasChanges={editor.hasChanges}
+      hasChanges={editor.hasChanges || expenseDraft.hasDraft}
       disabled={Boolean(attachmentEditor.progress)}
       onDiscard={handleDiscard}
+      deleteMessage={DELETE_MESSAGE}
+      onDelete={isNew ? undefined : handleDelete}
     >
       <Card>
         <FormField
@@ -56,18 +76,6 @@ export function MemoryForm({ memory, isNew = false }) {
           as={DateField}
           label="Date"
           max={today}
-        />
-        <FormField
-          control={control}
-          name="place"
-          as={PlaceField}
-          label="Place"
-        />
-        <FormField
-          control={control}
-          name="tripId"
-          as={TripField}
-          label="Trip"
         />
       </Card>
       <AttachmentsCard
@@ -90,7 +98,25 @@ export function MemoryForm({ memory, isNew = false }) {
           onChange={editor.setVoice}
         />
       </Card>
-      <ExpensesCard memory={editor.preview} onChange={editor.changeExpense} />
+      <Card>
+        <FormField
+          control={control}
+          name="place"
+          as={PlaceField}
+          label="Place"
+        />
+        <FormField
+          control={control}
+          name="tripId"
+          as={TripField}
+          label="Trip"
+        />
+      </Card>
+      <ExpensesCard
+        memory={editor.preview}
+        draftKey={expenseDraft.key}
+        onChange={editor.changeExpense}
+      />
     </RecordEditor>
   );
 }

@@ -1,6 +1,6 @@
 import MapIcon from "lucide-react-native/icons/map";
 import { useState } from "react";
-import { Button } from "#components/ui/Button";
+import { NextPageButton } from "#components/Record/NextPageButton";
 import { Field } from "#components/ui/Field";
 import { FieldButton } from "#components/ui/FieldButton";
 import { ListRow } from "#components/ui/ListRow";
@@ -45,15 +45,7 @@ export function TripField({ label, value, onChange }) {
             onPress={() => selectTrip(id)}
           />
         ))}
-        {query.hasNextPage && (
-          <Button
-            label="Show earlier trips"
-            variant="ghost"
-            small
-            loading={query.isFetchingNextPage}
-            onPress={query.loadMore}
-          />
-        )}
+        <NextPageButton query={query} label="Show earlier trips" />
       </Sheet>
     </Field>
   );

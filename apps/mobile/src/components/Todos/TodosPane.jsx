@@ -1,9 +1,11 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
 import { View } from "react-native";
+import { GroupHeading } from "#components/Record/GroupHeading";
 import { TodoComposer } from "#components/Todos/TodoComposer";
 import { TodoEditor } from "#components/Todos/TodoEditor";
 import { TodoRow } from "#components/Todos/TodoRow";
+import { TodoSkeleton } from "#components/Todos/TodoSkeleton";
 import { EmptyState } from "#components/ui/EmptyState";
 import { PagedList } from "#components/ui/PagedList";
 import { Text } from "#components/ui/Text";
@@ -18,9 +20,7 @@ function DoneHeading({ isEverythingDone }) {
           All done. Put your feet up.
         </Text>
       )}
-      <Text variant="label" role="heading" className="mb-2 mt-3">
-        Done
-      </Text>
+      <GroupHeading>Done</GroupHeading>
     </>
   );
 }
@@ -38,6 +38,7 @@ export function TodosPane() {
         query={query}
         items={todos}
         className="gap-2"
+        skeleton={<TodoSkeleton />}
         keyboardDismissMode="on-drag"
         renderItem={({ item, index }) => (
           <>

@@ -17,7 +17,7 @@ export function TripStops({ stops, onEdit, onShare }) {
           </>
         ) : (
           <>
-            <Text className="text-muted">
+            <Text variant="caption">
               Add where you’re going to see the route and its kilometres.
             </Text>
             <Button

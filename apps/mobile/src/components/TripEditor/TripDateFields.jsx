@@ -1,33 +1,34 @@
-import { useController } from "react-hook-form";
 import { DateField } from "#components/ui/DateField";
+import { FormField } from "#components/ui/FormField";
 
-export function TripDateFields({ control }) {
-  const start = useController({
-    control,
-    name: "start",
-    rules: { deps: "end" },
-  });
-  const end = useController({ control, name: "end" });
+export function TripDateFields({ form }) {
+  const { control, formState, getValues, setValue, watch } = form;
 
+  // Setting `end` again also validates it against the new `start`.
   function handleStartChange(date) {
-    start.field.onChange(date);
-    if (!end.field.value) end.field.onChange(date);
+    const options = {
+      shouldDirty: true,
+      shouldValidate: formState.isSubmitted,
+    };
+    setValue("start", date, options);
+    setValue("end", getValues("end") ?? date, options);
   }
 
   return (
     <>
-      <DateField
+      <FormField
+        control={control}
+        name="start"
+        as={DateField}
         label="First day"
-        value={start.field.value}
         onChange={handleStartChange}
-        error={start.fieldState.error?.message}
       />
-      <DateField
+      <FormField
+        control={control}
+        name="end"
+        as={DateField}
         label="Last day"
-        min={start.field.value ?? undefined}
-        value={end.field.value}
-        onChange={end.field.onChange}
-        error={end.fieldState.error?.message}
+        min={watch("start") ?? undefined}
       />
     </>
   );

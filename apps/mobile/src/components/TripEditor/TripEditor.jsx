@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { tripSchema } from "@twomorrow/rules";
-import { RecordEditor } from "#components/RecordEditor/RecordEditor";
+import { RecordEditor } from "#components/Record/RecordEditor";
 import { StopsField } from "#components/TripEditor/StopsField";
 import { TripDateFields } from "#components/TripEditor/TripDateFields";
 import { Card } from "#components/ui/Card";
@@ -46,7 +46,7 @@ export function TripEditor({ trip }) {
       noun="trip"
       form={form}
       submit={submit}
-      deleteMessage="It goes for both of you. Its memories stay in your diary."
+      deleteMessage="It goes for you both. Its memories stay in your diary."
       onDelete={trip && deleteTrip}
     >
       <Card>
@@ -56,7 +56,7 @@ export function TripEditor({ trip }) {
           label="Title"
           placeholder="A long weekend by the sea"
         />
-        <TripDateFields control={form.control} />
+        <TripDateFields form={form} />
       </Card>
       <Card>
         <FormField control={form.control} name="stops" as={StopsField} />

@@ -38,7 +38,8 @@ export function TripCard({ trip, today, onPress }) {
           </Text>
         )}
         <Text variant="caption">
-          {dates} · {formatCount(stops.length, "stop")}
+          {dates}
+          {stops.length > 0 && ` · ${formatCount(stops.length, "stop")}`}
         </Text>
         <View style={tw("mt-2 flex-row flex-wrap gap-2")}>
           <Chip icon={CalendarDays} label={describeTripTiming(trip, today)} />
