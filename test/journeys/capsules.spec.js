@@ -27,8 +27,10 @@ test("acceptance 7: a capsule stays hidden until both have tapped", async ({
     openOn: "2028-02-14",
   });
   server.clock.advanceBy(DAY_MS);
-  const alex = await openPhone(couple.alex);
-  const sam = await openPhone(couple.sam);
+  const [alex, sam] = await Promise.all([
+    openPhone(couple.alex),
+    openPhone(couple.sam),
+  ]);
   await alex.openTab("Connect");
   await sam.openTab("Connect");
 

@@ -2,6 +2,7 @@ import { HOUR_MS } from "@twomorrow/rules";
 import {
   checkScreen,
   expect,
+  getButton,
   pressButton,
   test,
 } from "@twomorrow/test/journey";
@@ -74,7 +75,7 @@ test("the reminder, widget and app lock are set up", async ({
   await answerToday(couple.alex);
   const phone = await openPhone(couple.alex);
   const { page } = phone;
-  await page.getByText("Remind me").scrollIntoViewIfNeeded();
+  await getButton(page, "Remind me").scrollIntoViewIfNeeded();
   await checkScreen(page, "reminder-primer");
   await pressButton(phone.page, "Remind me");
   await expect

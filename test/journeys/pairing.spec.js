@@ -16,10 +16,13 @@ test("acceptance 2: entering the code within 48 hours lands both on the same que
   server,
   openPhone,
 }) => {
-  const { page: alexPage } = await openPhone();
-  const { page: samPage } = await openPhone();
-  await completeOnboarding(alexPage, server, "Alex");
-  await completeOnboarding(samPage, server, "Sam");
+  const [alexPage, samPage] = await Promise.all(
+    ["Alex", "Sam"].map(async (name) => {
+      const { page } = await openPhone();
+      await completeOnboarding(page, server, name);
+      return page;
+    }),
+  );
   const code = await alexPage
     .getByRole("heading", { name: "Your code is" })
     .innerText();

@@ -3,6 +3,21 @@ import path from "node:path";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+const DISABLED_FEATURES = [
+  // Every new context would preload the address bar's popups, a third of a phone's start-up CPU time.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This list replaces Playwright's, so it repeats the entries that journeys depend on.
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "ThirdPartyStoragePartitioning",
+];
+
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
     .flatMap((directory) =>
@@ -24,6 +39,7 @@ export function getLaunchOptions() {
       // No request leaves loopback.
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
       "--no-proxy-server",
+      `--disable-features=${DISABLED_FEATURES}`,
       // A generated tone and picture stand in for the microphone and camera.
       "--use-fake-device-for-media-stream",
       "--autoplay-policy=no-user-gesture-required",
