@@ -44,6 +44,16 @@ test("the profile says when a former couple is deleted", async () => {
   ]);
 });
 
+test("an ex-partner sees no later change of name", async () => {
+  await alex.delete("/couple");
+
+  await alex.patch("/me", { name: "Call me back" });
+
+  expect((await sam.get("/me")).formerCouples).toMatchObject([
+    { partnerName: "Alex" },
+  ]);
+});
+
 test("pairing again within 30 days restores the couple's records", async () => {
   await alex.delete("/couple");
   server.clock.advanceBy(29 * DAY_MS);

@@ -16,6 +16,9 @@ export async function dissolveCouple(tx, coupleId, now) {
   await tx.query(
     sql`UPDATE couples SET unpaired_at = ${now} WHERE id = ${coupleId}`,
   );
+  await tx.query(sql`
+    UPDATE couple_members SET former_name = (SELECT name FROM users WHERE id = user_id)
+    WHERE couple_id = ${coupleId}`);
   const members = await tx.query(
     sql`UPDATE users SET couple_id = NULL WHERE couple_id = ${coupleId} RETURNING id`,
   );
@@ -44,11 +47,10 @@ export async function restoreFormerCouple(tx, memberIds, now) {
 
 function queryFormerCouples(db, viewer) {
   return db.query(sql`
-    SELECT ${COUPLE_COLUMNS}, couples.unpaired_at, partner.name AS partner_name
+    SELECT ${COUPLE_COLUMNS}, couples.unpaired_at, other.former_name AS partner_name
     FROM couple_members own
     JOIN couples ON couples.id = own.couple_id
     LEFT JOIN couple_members other ON other.couple_id = own.couple_id AND other.user_id <> own.user_id
-    LEFT JOIN users partner ON partner.id = other.user_id
     WHERE own.user_id = ${viewer.user.id} AND couples.unpaired_at > ${getRetentionCutoff(viewer.now)}
     ORDER BY couples.unpaired_at DESC`);
 }
