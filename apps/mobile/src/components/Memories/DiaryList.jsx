@@ -1,26 +1,27 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { MemoryCard } from "#components/Memories/MemoryCard";
 import { CoverCardSkeleton } from "#components/Record/CoverCardSkeleton";
 import { GroupHeading } from "#components/Record/GroupHeading";
 import { PagedList } from "#components/ui/PagedList";
 import { useIsForeground } from "#hooks/useIsForeground";
 import { useLocalDate } from "#hooks/useNow";
+import { useStableCallback } from "#hooks/useStableCallback";
 import { formatWeekdayDate } from "#utils/format";
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 /** Lists `memories` under their days. Only the covers on screen cycle. */
-export function DiaryList({ memories, ...listProps }) {
+export function DiaryList({ query, memories, ...listProps }) {
   const today = useLocalDate();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const canCycle = isFocused && isForeground;
   const [visibleIds, setVisibleIds] = useState([]);
-  const handleViewableItemsChanged = useCallback(
-    ({ viewableItems }) => setVisibleIds(viewableItems.map(({ key }) => key)),
-    [],
-  );
+  const handleViewableItemsChanged = useStableCallback(({ viewableItems }) => {
+    setVisibleIds(viewableItems.map(({ key }) => key));
+    query.setVisibleItem(viewableItems[0]?.item);
+  });
 
   function renderMemory({ item: memory, index }) {
     const isFirstOfDay = memories[index - 1]?.date !== memory.date;
@@ -39,6 +40,7 @@ export function DiaryList({ memories, ...listProps }) {
 
   return (
     <PagedList
+      query={query}
       items={memories}
       renderItem={renderMemory}
       skeleton={<CoverCardSkeleton />}

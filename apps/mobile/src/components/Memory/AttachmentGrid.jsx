@@ -13,10 +13,14 @@ export function AttachmentGrid({ children }) {
   return <View style={tw("-m-1 flex-row flex-wrap")}>{children}</View>;
 }
 
-/** Shows the upload among `writes` that belongs to `attachment`, or a placeholder until its media loads. */
-export function AttachmentTile({ attachment, writes, ...thumbnailProps }) {
+export function findUploadWrite(writes, attachment) {
+  return writes.find(({ recordKey }) => recordKey === attachment.id);
+}
+
+/** A square MediaThumbnail, or a placeholder until `media` loads. */
+export function AttachmentTile({ media, ...thumbnailProps }) {
   const tw = useTw();
-  if (!attachment.media) {
+  if (!media) {
     return (
       <View
         style={tw(
@@ -29,8 +33,7 @@ export function AttachmentTile({ attachment, writes, ...thumbnailProps }) {
   }
   return (
     <MediaThumbnail
-      media={attachment.media}
-      write={writes.find(({ recordKey }) => recordKey === attachment.id)}
+      media={media}
       className="aspect-square w-full"
       {...thumbnailProps}
     />

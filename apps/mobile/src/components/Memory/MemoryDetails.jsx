@@ -13,7 +13,7 @@ export function MemoryDetails({ memory }) {
   const navigation = useNavigation();
   const { changeExpense } = useMemoryActions(memory);
 
-  function openViewer({ id }) {
+  function openViewer(id) {
     const attachments = memory.attachments.filter(({ media }) => media);
     navigation.navigate("MediaViewer", {
       items: attachments.map(({ media }) => ({

@@ -1,14 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { View } from "react-native";
 import {
   AttachmentGrid,
   AttachmentTile,
+  findUploadWrite,
   GRID_CELL_CLASSES,
 } from "#components/Memory/AttachmentGrid";
 import { Card } from "#components/ui/Card";
 import { ErrorText } from "#components/ui/ErrorText";
 import { Section } from "#components/ui/Section";
 import { useMemoryWrites } from "#hooks/useMemory";
+import { useStableCallback } from "#hooks/useStableCallback";
 import { useTw } from "#hooks/useTw";
 import { describeAttachment } from "#utils/memories/descriptions";
 
@@ -16,8 +19,19 @@ function isFailedUpload({ meta, status }) {
   return meta.action === "addAttachment" && status === "failed";
 }
 
-export function MemoryGallery({ memory, onOpen }) {
+// Memoized, because every progress event of every upload renders the gallery.
+const GalleryCell = memo(function GalleryCell({ id, onOpen, ...tileProps }) {
   const tw = useTw();
+  return (
+    <View style={tw(GRID_CELL_CLASSES)}>
+      <AttachmentTile {...tileProps} onPress={() => onOpen(id)} />
+    </View>
+  );
+});
+
+/** `onOpen` receives an attachment's id. */
+export function MemoryGallery({ memory, onOpen }) {
+  const openAttachment = useStableCallback(onOpen);
   const navigation = useNavigation();
   const { attachments } = memory;
   const writes = useMemoryWrites(memory.id);
@@ -32,25 +46,24 @@ export function MemoryGallery({ memory, onOpen }) {
       <Section title="Photos and videos">
         <ErrorText>{[...errorMessages].join("\n")}</ErrorText>
         <AttachmentGrid>
-          {failedUploads.map(({ recordKey, file }) => (
-            <View key={recordKey} style={tw(GRID_CELL_CLASSES)}>
-              <AttachmentTile
-                attachment={{ id: recordKey, media: file }}
-                writes={writes}
-                label={`Unsent ${file.kind}`}
-                onPress={() => navigation.navigate("PendingWrites")}
-              />
-            </View>
+          {failedUploads.map((write) => (
+            <GalleryCell
+              key={write.recordKey}
+              media={write.file}
+              write={write}
+              label={`Unsent ${write.file.kind}`}
+              onOpen={() => navigation.navigate("PendingWrites")}
+            />
           ))}
           {attachments.map((attachment, index) => (
-            <View key={attachment.id} style={tw(GRID_CELL_CLASSES)}>
-              <AttachmentTile
-                attachment={attachment}
-                writes={writes}
-                label={describeAttachment(attachments, index)}
-                onPress={() => onOpen(attachment)}
-              />
-            </View>
+            <GalleryCell
+              key={attachment.id}
+              id={attachment.id}
+              media={attachment.media}
+              write={findUploadWrite(writes, attachment)}
+              label={describeAttachment(attachments, index)}
+              onOpen={openAttachment}
+            />
           ))}
         </AttachmentGrid>
       </Section>

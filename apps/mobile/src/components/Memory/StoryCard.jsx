@@ -36,7 +36,7 @@ export function StoryCard({ memory, onOpen }) {
   return (
     <Card className="gap-0 p-0">
       {cover?.media && (
-        <Touchable aria-label="Open the cover" onPress={() => onOpen(cover)}>
+        <Touchable aria-label="Open the cover" onPress={() => onOpen(cover.id)}>
           <MediaImage
             media={cover.media}
             full

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import {
   AttachmentGrid,
   AttachmentTile,
+  findUploadWrite,
   GRID_CELL_CLASSES,
 } from "#components/Memory/AttachmentGrid";
 import { AttachmentSheet } from "#components/MemoryEditor/AttachmentSheet";
@@ -60,8 +61,8 @@ export function EditableGrid({ memory, editor }) {
         onDrop={(toIndex) => editor.moveAttachment(id, toIndex)}
       >
         <AttachmentTile
-          attachment={attachment}
-          writes={writes}
+          media={attachment.media}
+          write={findUploadWrite(writes, attachment)}
           label={id === coverId ? `${label}, cover` : label}
           onPress={() => setSelectedId(id)}
         >
