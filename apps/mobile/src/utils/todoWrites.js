@@ -47,6 +47,13 @@ function applyTodoWrite(todos, { recordKey, meta, writtenAt }) {
   );
 }
 
+// A deleted to-do is only marked until all writes are applied, because a later one can restore it.
+function applyDeletion(todo) {
+  if (!("deleted" in todo)) return [todo];
+  const { deleted, ...restoredTodo } = todo;
+  return deleted ? [] : [restoredTodo];
+}
+
 // The server's order: open before done, then newest first.
 function getSortKey({ done, doneAt, createdAt, id }) {
   return `${done ? 0 : 1} ${doneAt ?? createdAt} ${id}`;
@@ -56,6 +63,6 @@ function getSortKey({ done, doneAt, createdAt, id }) {
 export function applyTodoWrites(todos, writes) {
   const remainingTodos = writes
     .reduce(applyTodoWrite, todos)
-    .filter(({ deleted }) => !deleted);
+    .flatMap(applyDeletion);
   return sortDescending(remainingTodos, getSortKey);
 }
