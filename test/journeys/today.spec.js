@@ -168,3 +168,13 @@ test("a question of one's own waits for a coming day", async ({ alex }) => {
     .toMatchObject({ questions: [{ text }] });
   await checkScreen(page, "own-questions");
 });
+
+test("pressing the selected tab scrolls back to the top", async ({ alex }) => {
+  const status = alex.page.getByRole("heading", { name: "Just beginning" });
+  await getButton(alex.page, "Ask your own").scrollIntoViewIfNeeded();
+  await expect(status).not.toBeInViewport();
+
+  await alex.openTab("Today");
+
+  await expect(status).toBeInViewport();
+});

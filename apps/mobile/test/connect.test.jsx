@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { STICKERS } from "@twomorrow/rules";
 import ConnectScreen from "#app/connect/ConnectScreen";
+import { CapsulesCard } from "#components/Capsules/CapsulesCard";
 import { StickerCelebration } from "#components/Stickers/StickerCelebration";
-import { NO_RESPONSE } from "./support/apiStub";
+import { CAPSULE_INTRODUCTION } from "#utils/capsules";
+import { NO_RESPONSE, createErrorResponse } from "./support/apiStub";
 import { renderWithApp } from "./support/render";
 
 const ROUND = {
@@ -71,4 +73,15 @@ test("unseen stickers are celebrated in turn, even with no reply from the server
   }
 
   await waitFor(() => expect(screen.queryByRole("heading")).toBeNull());
+});
+
+test("capsules that failed to load are not shown as an empty list", async () => {
+  await renderWithApp(<CapsulesCard />, {
+    routes: { "GET /capsules": createErrorResponse(400, {}) },
+  });
+
+  expect(
+    await screen.findByRole("button", { name: "Retry" }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(CAPSULE_INTRODUCTION)).toBeNull();
 });

@@ -5,7 +5,6 @@ import { Icon } from "#components/ui/Icon";
 import { ListRow } from "#components/ui/ListRow";
 import { useShowCapsule } from "#hooks/useCapsuleWrites";
 import { useCouple } from "#hooks/useCouple";
-import { useIsNarrow } from "#hooks/useIsNarrow";
 import { useMe } from "#hooks/useMe";
 import { canTapCapsule, getCapsuleStatus } from "#utils/capsules";
 import { formatDayMonth } from "#utils/format";
@@ -16,10 +15,7 @@ const STATUS_ICONS = { sealed: Lock, awaitingPartner: Hourglass };
 export function CapsuleRow({ capsule, today }) {
   const { partner } = useCouple();
   const showCapsule = useShowCapsule();
-  const isNarrow = useIsNarrow();
   const status = getCapsuleStatus(capsule, useMe().id);
-  const canTap = canTapCapsule(status);
-  const hasRoomForIcon = !(canTap && isNarrow);
   const dateText = formatDayMonth(capsule.openOn, today);
   const subtitles = {
     unsent: `For ${dateText} · not sent yet`,
@@ -34,13 +30,17 @@ export function CapsuleRow({ capsule, today }) {
   );
   return (
     <ListRow
-      icon={hasRoomForIcon && CAPSULE_TYPES[capsule.type].icon}
+      icon={CAPSULE_TYPES[capsule.type].icon}
       title={getCapsuleTitle(capsule, partner)}
       titleLineCount={2}
       subtitle={subtitles[status]}
       onPress={() => showCapsule(capsule)}
       trailing={
-        canTap ? <OpenCapsuleButton id={capsule.id} small /> : statusIcon
+        canTapCapsule(status) ? (
+          <OpenCapsuleButton id={capsule.id} small />
+        ) : (
+          statusIcon
+        )
       }
     />
   );

@@ -1,7 +1,9 @@
+import { useRef } from "react";
 import { FlatList } from "react-native";
 import { Button } from "#components/ui/Button";
 import { QueryFallback } from "#components/ui/QueryFallback";
 import { Spinner } from "#components/ui/Spinner";
+import { TabScrollReset } from "#components/ui/TabScrollReset";
 import { useScrollProps } from "#hooks/useScrollProps";
 import { useStableCallback } from "#hooks/useStableCallback";
 import { useTw } from "#hooks/useTw";
@@ -31,6 +33,7 @@ export function PagedList({
   ...listProps
 }) {
   const tw = useTw();
+  const list = useRef(null);
   const scrollProps = useScrollProps(className);
   // FlatList rejects a handler whose identity changes.
   const handleViewableItemsChanged = useStableCallback((change) => {
@@ -39,21 +42,29 @@ export function PagedList({
   });
 
   return (
-    <FlatList
-      data={items ?? query.data}
-      keyExtractor={(item) => item.id}
-      onEndReached={query.loadMore}
-      onEndReachedThreshold={1}
-      onViewableItemsChanged={handleViewableItemsChanged}
-      windowSize={7}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={tw("gap-3")}
-      ListEmptyComponent={
-        query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />
-      }
-      ListFooterComponent={<NextPageStatus query={query} />}
-      {...scrollProps}
-      {...listProps}
-    />
+    <>
+      <FlatList
+        ref={list}
+        data={items ?? query.data}
+        keyExtractor={(item) => item.id}
+        onEndReached={query.loadMore}
+        onEndReachedThreshold={1}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        windowSize={7}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={tw("gap-3")}
+        ListEmptyComponent={
+          query.data ? (
+            empty
+          ) : (
+            <QueryFallback query={query} skeleton={skeleton} />
+          )
+        }
+        ListFooterComponent={<NextPageStatus query={query} />}
+        {...scrollProps}
+        {...listProps}
+      />
+      <TabScrollReset scrollRef={list} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { createContext, useRef } from "react";
 import { ScrollView } from "react-native";
+import { TabScrollReset } from "#components/ui/TabScrollReset";
 import { useScrollProps } from "#hooks/useScrollProps";
 
 /** The ref of the enclosing pane's ScrollView, or null outside one. */
@@ -10,6 +11,7 @@ export function ScrollPane({ className, ...props }) {
   return (
     <ScrollPaneContext value={scrollView}>
       <ScrollView ref={scrollView} {...useScrollProps(className)} {...props} />
+      <TabScrollReset scrollRef={scrollView} />
     </ScrollPaneContext>
   );
 }
