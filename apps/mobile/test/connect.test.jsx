@@ -3,7 +3,6 @@ import { STICKERS } from "@twomorrow/rules";
 import ConnectScreen from "#app/connect/ConnectScreen";
 import { CapsulesCard } from "#components/Capsules/CapsulesCard";
 import { StickerCelebration } from "#components/Stickers/StickerCelebration";
-import { CAPSULE_INTRODUCTION } from "#utils/capsules";
 import { NO_RESPONSE, createErrorResponse } from "./support/apiStub";
 import { renderWithApp } from "./support/render";
 
@@ -83,5 +82,5 @@ test("capsules that failed to load are not shown as an empty list", async () => 
   expect(
     await screen.findByRole("button", { name: "Retry" }),
   ).toBeOnTheScreen();
-  expect(screen.queryByText(CAPSULE_INTRODUCTION)).toBeNull();
+  expect(screen.queryByText(/^Seal a letter/)).toBeNull();
 });

@@ -32,9 +32,9 @@ function TabButton({ label, icon, isSelected, onPress }) {
 export function TabBar({ state, descriptors, navigation, insets }) {
   const tw = useTw();
 
-  function selectTab({ key, name }) {
+  function selectTab({ key, name, params }) {
     navigation.emit({ type: "tabPress", target: key });
-    navigation.navigate(name);
+    navigation.navigate(name, params);
   }
 
   return (

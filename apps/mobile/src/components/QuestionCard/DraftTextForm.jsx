@@ -1,4 +1,5 @@
 import { yupResolver } from "@hookform/resolvers/yup";
+import { useEffect } from "react";
 import { Button } from "#components/ui/Button";
 import { FormField } from "#components/ui/FormField";
 import { useDraftForm } from "#hooks/useDraftForm";
@@ -9,6 +10,7 @@ export function DraftTextForm({
   draftKey,
   schema,
   savedText,
+  shouldFocus,
   submitLabel,
   onSubmit,
   onDone,
@@ -18,6 +20,12 @@ export function DraftTextForm({
     resolver: yupResolver(schema),
     defaultValues: { text: savedText ?? "" },
   });
+
+  const { setFocus } = form;
+
+  useEffect(() => {
+    if (shouldFocus) setFocus("text");
+  }, [shouldFocus, setFocus]);
 
   const submitText = form.handleSubmit(async ({ text }) => {
     try {

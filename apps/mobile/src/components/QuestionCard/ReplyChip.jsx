@@ -10,10 +10,10 @@ import { useCouple } from "#hooks/useCouple";
 import { useDayWrites } from "#hooks/useDayWrites";
 
 export function ReplyChip({ day }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheetState, setSheetState] = useState("closed");
   const { partner } = useCouple();
   const { sendReply, removeReply } = useDayWrites(day);
-  const closeSheet = () => setIsOpen(false);
+  const closeSheet = () => setSheetState("closed");
 
   function handleRemove() {
     removeReply();
@@ -25,10 +25,13 @@ export function ReplyChip({ day }) {
       <Chip
         icon={MessageCircle}
         label="Reply"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setSheetState("opening")}
       />
       <Sheet
-        visible={isOpen}
+        visible={sheetState !== "closed"}
+        onOpen={() =>
+          setSheetState((state) => (state === "opening" ? "open" : state))
+        }
         title={`Reply to ${partner.name}`}
         onClose={closeSheet}
       >
@@ -41,7 +44,7 @@ export function ReplyChip({ day }) {
           savedText={day.myReply}
           label="Your reply"
           limit={REPLY_MAX_LENGTH}
-          autoFocus
+          shouldFocus={sheetState === "open"}
           submitLabel="Send reply"
           onSubmit={sendReply}
           onDone={closeSheet}

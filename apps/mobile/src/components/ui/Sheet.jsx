@@ -32,7 +32,7 @@ function ConfirmLayer({ label, ...props }) {
   return <Scrim role="dialog" aria-modal aria-label={label} {...props} />;
 }
 
-function OpenSheet({ onClose, title, footer, children }) {
+function OpenSheet({ onOpen, onClose, title, footer, children }) {
   const tw = useTw();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
@@ -54,6 +54,7 @@ function OpenSheet({ onClose, title, footer, children }) {
       <BottomSheet
         ref={sheet}
         enablePanDownToClose
+        onChange={(index) => index === 0 && onOpen?.()}
         onClose={handleSwipeClose}
         topInset={insets.top + TOP_MARGIN}
         backgroundComponent={SheetBackground}
@@ -81,6 +82,7 @@ function OpenSheet({ onClose, title, footer, children }) {
   );
 }
 
+/** Focus a field from `onOpen`: `autoFocus` fires while the sheet is still off screen. */
 export function Sheet({ visible, ...props }) {
   return visible ? <OpenSheet {...props} /> : null;
 }
