@@ -13,6 +13,7 @@ import { createTransport } from "#utils/outbox/transport";
 import { createQueryClient, refetchResources } from "#utils/queryClient";
 import { createQueryPersistence } from "#utils/queryPersistence";
 import { createRealtime } from "#utils/realtime";
+import { createRefetchThrottle } from "#utils/refetchThrottle";
 import { createServerClock } from "#utils/serverClock";
 import { createStorageNamespace } from "#utils/storageNamespace";
 import { showErrorToast } from "#utils/toasts";
@@ -27,6 +28,7 @@ export function createDataLayer({ services, session, onSessionEnd }) {
   const { token, userId } = session ?? {};
   const { serverUrl } = services.config;
   const queryClient = createQueryClient();
+  const refetchThrottle = createRefetchThrottle(queryClient);
   const api = createApiClient({ serverUrl, token, onError: handleApiError });
   const transport = createTransport({ api, services, onError: handleApiError });
   const persistence = createQueryPersistence({ services, userId, queryClient });
@@ -39,6 +41,7 @@ export function createDataLayer({ services, session, onSessionEnd }) {
     queryClient,
     transport,
     serverClock,
+    requestRefetch: refetchThrottle.requestRefetch,
     releaseFile: (file) => fileCleanup.releaseFile(file),
   });
   const fileCleanup = createFileCleanup({
@@ -72,7 +75,7 @@ export function createDataLayer({ services, session, onSessionEnd }) {
       refetchResources(queryClient);
       outbox.flush();
     } else if (resources) {
-      refetchResources(queryClient, resources);
+      refetchThrottle.requestRefetch(resources);
     }
   }
 
@@ -92,6 +95,7 @@ export function createDataLayer({ services, session, onSessionEnd }) {
       outbox.start(),
       realtime.subscribe(handleEvent),
       realtime.start(),
+      refetchThrottle.stop,
     ];
   }
 

@@ -25,12 +25,16 @@ export function createQueryClient() {
  * Invalidates the queries of `resources` (all, if omitted) and resolves after the active ones refetch.
  * Requests in flight are cancelled first, because their responses may predate the change.
  */
-export function refetchResources(queryClient, resources) {
+export function refetchResources(
+  queryClient,
+  resources,
+  { refetchType = "active" } = {},
+) {
   const filters = {
     predicate: ({ queryKey }) => resources?.includes(queryKey[0]) ?? true,
   };
   queryClient.cancelQueries(filters);
-  return queryClient.invalidateQueries(filters);
+  return queryClient.invalidateQueries({ ...filters, refetchType });
 }
 
 function isRefetched({ state }) {

@@ -1,40 +1,18 @@
 import { onlineManager } from "@tanstack/react-query";
 import { createId } from "#utils/createId";
 import { getCoupleId } from "#utils/coupleCache";
-import { createEntryStore } from "#utils/outbox/entryStore";
+import {
+  createEntryStore,
+  INITIAL_ENTRY_STATE,
+} from "#utils/outbox/entryStore";
 import { selectEntriesToDiscard } from "#utils/outbox/policy";
 import { createSender } from "#utils/outbox/sender";
-import { hasRefetchedResources, refetchResources } from "#utils/queryClient";
+import { hasRefetchedResources } from "#utils/queryClient";
 import { raceTimeout } from "#utils/raceTimeout";
 import { createStorageNamespace } from "#utils/storageNamespace";
 
 const SUBMIT_TIMEOUT_MS = 3000;
 const QUEUED_OUTCOME = { status: "queued" };
-const INITIAL_ENTRY_STATE = {
-  status: "queued",
-  retryCount: 0,
-  progress: 0,
-  mediaKey: null,
-  error: null,
-};
-
-/**
- * @typedef {object} Write
- * @property {string} kind Selects the write in `usePendingWrites`.
- * @property {string} label Names the write to the user.
- * @property {string} [text] The user's words, offered back if the write is refused.
- * @property {"POST" | "PUT" | "PATCH" | "DELETE"} method
- * @property {string} url
- * @property {object} [body]
- * @property {string[]} resources The query-key roots to refetch; the first is the overlaid one.
- * @property {string} recordKey Writes that share it are sent in order.
- * @property {boolean} [isCreate] The record's later writes depend on this one.
- * @property {string} [waitsFor] Another record key, whose earlier writes are sent first.
- * @property {string} [linksTo] Like `waitsFor`, but this write is kept if that record is discarded.
- * @property {object} [file] Uploaded first; its media key becomes `body[fileField]`.
- * @property {string} [fileField="mediaKey"]
- * @property {object} [meta] For the overlay; never sent.
- */
 
 /**
  * One user's durable queue of writes. An entry is "queued", "sending", then "failed" or "sent".
@@ -46,6 +24,7 @@ export function createOutbox({
   queryClient,
   transport,
   serverClock,
+  requestRefetch,
   releaseFile,
 }) {
   const { reportError } = services.crashReports;
@@ -69,7 +48,7 @@ export function createOutbox({
   }
 
   function handleSuccess({ id, resources }, data) {
-    refetchResources(queryClient, resources);
+    requestRefetch(resources);
     entries.update(id, { status: "sent" });
     entries.save(id).catch(reportError);
     resolveSubmit(id, { status: "sent", data });

@@ -1,5 +1,32 @@
 import { createStore } from "zustand";
 
+/**
+ * @typedef {object} Write
+ * @property {string} kind Selects the write in `usePendingWrites`.
+ * @property {string} label Names the write to the user.
+ * @property {string} [text] The user's words, offered back if the write is refused.
+ * @property {"POST" | "PUT" | "PATCH" | "DELETE"} method
+ * @property {string} url
+ * @property {object} [body]
+ * @property {string[]} resources The query-key roots to refetch; the first is the overlaid one.
+ * @property {string} recordKey Writes that share it are sent in order.
+ * @property {boolean} [isCreate] The record's later writes depend on this one.
+ * @property {string} [waitsFor] Another record key, whose earlier writes are sent first.
+ * @property {string} [linksTo] Like `waitsFor`, but this write is kept if that record is discarded.
+ * @property {object} [file] Uploaded first; its media key becomes `body[fileField]`.
+ * @property {string} [fileField="mediaKey"]
+ * @property {object} [meta] For the overlay; never sent.
+ */
+
+/** An entry is a Write with these fields, its `id`, `userId`, `coupleId` and `writtenAt`. */
+export const INITIAL_ENTRY_STATE = {
+  status: "queued",
+  retryCount: 0,
+  progress: 0,
+  mediaKey: null,
+  error: null,
+};
+
 /** A restart interrupts the request and the backoff of a stored entry. */
 function resetInterruptedEntry(entry) {
   const status = entry.status === "sending" ? "queued" : entry.status;
