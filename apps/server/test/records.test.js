@@ -15,7 +15,7 @@ describe.each([
   ["memory", "/memories"],
   ["event", "/events"],
   ["goal", "/goals"],
-])("a %s that the partner saved unchanged", (kind, path) => {
+])("the %s that the partner saved unchanged", (kind, path) => {
   let alex, sam;
 
   beforeEach(async () => {

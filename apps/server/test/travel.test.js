@@ -4,6 +4,8 @@ import { buildWriteHeaders, createCouple } from "@twomorrow/test/server";
 import { dumpRows, findLinesContaining } from "@twomorrow/test/storageScan";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
 import { beforeEach, describe, expect, test } from "vitest";
+import { updateProfile } from "#api/me/profile";
+import { loadViewerByToken } from "#utils/viewer";
 import { runCleanup } from "../src/jobs.js";
 
 const server = setUpSuiteServer();
@@ -20,7 +22,17 @@ function reportZoneTogether(instant, tz) {
 }
 
 test("reporting a new zone at once gives the day of that zone", async () => {
-  await reportZoneTogether("2027-03-11T08:00+09:00", "Asia/Tokyo");
+  server.clock.setTime("2027-03-11T08:00+09:00");
+  // Concurrent requests both load their viewer before either takes the lock.
+  const viewers = await Promise.all(
+    [alex, sam].map(({ token }) => loadViewerByToken(server.services, token)),
+  );
+
+  for (const viewer of viewers) {
+    await server.db.runTransaction((tx) =>
+      updateProfile(tx, viewer, { tz: "Asia/Tokyo" }),
+    );
+  }
 
   expect((await alex.get("/today")).date).toBe("2027-03-11");
 });
