@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { access, constants, mkdir } from "node:fs/promises";
 import { createDiskMediaStore } from "#utils/diskMediaStore";
 import { createLogger } from "#utils/logger";
 import { createSmtpMailer } from "#utils/mailer";
@@ -10,6 +11,9 @@ const logger = createLogger();
 
 async function startFromEnvironment() {
   const settings = readSettings(process.env);
+  // An unusable MEDIA_DIR must stop the start, not the first upload.
+  await mkdir(settings.MEDIA_DIR, { recursive: true });
+  await access(settings.MEDIA_DIR, constants.W_OK);
   return startServer({
     databaseUrl: settings.DATABASE_URL,
     secretKey: settings.SECRET_KEY,

@@ -30,7 +30,7 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-export async function runStatement(databaseUrl, statement) {
+async function runStatement(databaseUrl, statement) {
   const client = new pg.Client({ connectionString: databaseUrl });
   await client.connect();
   try {

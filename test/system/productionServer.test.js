@@ -51,6 +51,7 @@ test.each([
   ["SECRET_KEY", "abc", "SECRET_KEY must be 64 hex digits"],
   ["SECRET_KEY", "ab".repeat(32), "SECRET_KEY is not the key"],
   ["PUBLIC_URL", "twomorrow.example", "PUBLIC_URL must be a URL"],
+  ["MEDIA_DIR", "/dev/null/media", "not a directory"],
   ["TRUST_PROXY", "maybe", "TRUST_PROXY must be the number of proxies"],
 ])("%s=%s is refused", async (name, value, expectedMessage) => {
   const env = { ...buildServerEnv({ ...deployment, port: 0 }), [name]: value };
