@@ -13,7 +13,7 @@ import { useTw } from "#hooks/useTw";
 import { parsePlaceText } from "./parsePlaceText.js";
 
 /** `onSelect` receives a finished place; `onPin` receives one whose name is still to be confirmed. */
-export function PlaceSearch({ initialText, onSelect, onPin }) {
+export function PlaceSearch({ initialText, onSelect, onPin, ...inputProps }) {
   const tw = useTw();
   const [text, setText] = useState(initialText);
   const { coordinatesMutation, deviceMutation } = usePinnedPlace();
@@ -23,12 +23,12 @@ export function PlaceSearch({ initialText, onSelect, onPin }) {
   return (
     <>
       <SearchField
-        autoFocus={initialText === ""}
         label="Search for a place"
         autoCapitalize="sentences"
         value={text}
         onChange={setText}
         error={error}
+        {...inputProps}
       />
       {/* The minimum height keeps the sheet still while suggestions change. */}
       <View style={tw("min-h-[400px] gap-3")}>

@@ -1,5 +1,5 @@
 import { hasCoordinates } from "@twomorrow/rules";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { PlaceNameForm } from "#components/Place/PlaceNameForm";
 import { PlaceSearch } from "#components/Place/PlaceSearch";
 import { Sheet } from "#components/ui/Sheet";
@@ -8,6 +8,7 @@ import { Sheet } from "#components/ui/Sheet";
 export function PlaceSheet({ title, place, footer, onChange, onClose }) {
   const isPinned = Boolean(place) && hasCoordinates(place);
   const [pinnedPlace, setPinnedPlace] = useState(isPinned ? place : null);
+  const searchInput = useRef(null);
 
   function selectPlace(selectedPlace) {
     onClose();
@@ -15,7 +16,14 @@ export function PlaceSheet({ title, place, footer, onChange, onClose }) {
   }
 
   return (
-    <Sheet visible title={title} footer={footer} onClose={onClose}>
+    <Sheet
+      visible
+      title={title}
+      footer={footer}
+      // Focusing any earlier would scroll to the field while it is still off screen.
+      onOpen={() => searchInput.current?.focus()}
+      onClose={onClose}
+    >
       {pinnedPlace ? (
         <PlaceNameForm
           place={pinnedPlace}
@@ -24,6 +32,8 @@ export function PlaceSheet({ title, place, footer, onChange, onClose }) {
         />
       ) : (
         <PlaceSearch
+          ref={searchInput}
+          autoFocus={isPinned}
           initialText={isPinned ? "" : (place?.placeName ?? "")}
           onSelect={selectPlace}
           onPin={setPinnedPlace}
