@@ -35,6 +35,9 @@ test("both partners save towards a goal and reach it", async ({
   await expect(getVisibleText("€450.00 to go")).toBeVisible();
   await checkScreen(page, "goals");
 
+  // The Us tab comes back on the segment that it was left on.
+  await alex.openTab("Today");
+  await alex.openTab("Us");
   await pressButton(page, "A sofa that fits us both");
   await pressButton(page, "Take out");
   await page.getByLabel("Amount").fill("12,40");

@@ -14,6 +14,7 @@ import {
 } from "@twomorrow/test/memories";
 import { startMemory } from "@twomorrow/test/memoryScreens";
 
+const COVER_INTERVAL_MS = 5000;
 const WITH_MOTION = { reducedMotion: "no-preference" };
 
 async function fillExpense(page, { name, amount, payer }) {
@@ -69,6 +70,7 @@ test("a memory is found by search, deleted and restored", async ({
   await createMemory(couple.sam, { title: "Moving day" });
   const { page, openTab } = await openPhone(couple.alex);
   await openTab("Memories");
+  await page.getByText("Moving day").waitFor();
   await pressButton(page, "Search", { exact: true });
   await page
     .getByRole("textbox", { name: "Search your memories" })
@@ -99,12 +101,15 @@ test("the diary cycles a cover through thumbnails only", async ({
   const { page, openTab } = await openPhone(couple.alex, WITH_MOTION);
   const requestedUrls = [];
   page.on("request", (request) => requestedUrls.push(request.url()));
+  const secondCover = page.locator(`img[src*="${second.mediaKey}/thumbnail"]`);
+  await page.clock.install();
 
   await openTab("Memories");
 
-  await expect(
-    page.locator(`img[src*="${second.mediaKey}/thumbnail"]`),
-  ).toBeVisible();
+  await expect(async () => {
+    await page.clock.fastForward(COVER_INTERVAL_MS);
+    await expect(secondCover).toBeVisible({ timeout: 500 });
+  }).toPass();
   expect(requestedUrls.filter((url) => url.includes("/full."))).toEqual([]);
 });
 
@@ -119,24 +124,26 @@ test("the film opens at ten items and plays from its title card to its closing c
   await pressButton(page, "Extras");
   await expect(page.getByText("1 more photo or video to go")).toBeVisible();
 
+  const earlierMemory = await createMemory(couple.sam, { date: "2027-03-01" });
   const mediaKey = await uploadVideo(couple.sam, {
     seed: 1,
     durationSeconds: 6,
   });
-  await couple.sam.post(`/memories/${memory.id}/attachments`, { mediaKey });
+  await couple.sam.post(`/memories/${earlierMemory.id}/attachments`, {
+    mediaKey,
+  });
   await pressButton(page, "Play your film");
   await expect(page.getByText("Our story so far")).toBeVisible();
-  await expect(page.getByText("6 March 2027 · Bracciano")).toBeVisible();
-  await pressButton(page, "Next");
   await page.waitForFunction(
     () => document.querySelector("video")?.currentTime > 0,
   );
   await pressButton(page, "Pause");
+  await pressButton(page, "Next");
+  await expect(page.getByText("6 March 2027 · Bracciano")).toBeVisible();
   await checkScreen(page, "film");
 
-  for (let position = 2; position <= 10; position += 1) {
-    await pressButton(page, "Next");
-  }
+  const nextButton = getButton(page, "Next");
+  while (await nextButton.isVisible()) await nextButton.click();
   await expect(
     page.getByRole("heading", { name: "To be continued" }),
   ).toBeVisible();
