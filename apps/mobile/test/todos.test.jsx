@@ -86,6 +86,19 @@ test("the editor sends only the field that changed", async () => {
   );
 });
 
+test("an unsaved rename survives a restart", async () => {
+  const { restart } = await renderTodos();
+  await pressButton("Edit Milk");
+  fireEvent.changeText(screen.getByLabelText("What needs doing?"), "Oat m");
+
+  await restart();
+  await pressButton("Edit Milk");
+
+  expect(screen.getByLabelText("What needs doing?")).toHaveDisplayValue(
+    "Oat m",
+  );
+});
+
 test("undo restores a to-do while offline", async () => {
   const { setOnline } = await renderTodos();
   await setOnline(false);

@@ -31,6 +31,21 @@ function renderScreen(Screen, { routes, mapboxToken } = {}) {
   });
 }
 
+test("the list has one heading for upcoming trips and one for the rest", async () => {
+  const trips = ["2027-06-01", "2027-05-01", "2026-09-01"].map((start) => ({
+    ...TRIP,
+    id: start,
+    start,
+    end: start,
+  }));
+  await renderScreen(TripsScreen, {
+    routes: { "GET /trips": { trips, nextCursor: null } },
+  });
+
+  expect(await screen.findAllByText("Still to come")).toHaveLength(1);
+  expect(screen.getAllByText("So far")).toHaveLength(1);
+});
+
 describe("the map view", () => {
   async function openMap(options = { mapboxToken: "pk.test" }) {
     const app = await renderScreen(TripsScreen, options);

@@ -7,9 +7,15 @@ import { Text } from "#components/ui/Text";
 import { useMembers } from "#hooks/useMembers";
 import { useTw } from "#hooks/useTw";
 
+// A longer amount does not fit half of the card.
+const MAX_HALF_WIDTH_AMOUNT_LENGTH = 10;
+
 export function GoalSummary({ goal }) {
   const tw = useTw();
   const members = useMembers();
+  const isStacked =
+    formatMoney(goal.savedCents, goal.currency).length >
+    MAX_HALF_WIDTH_AMOUNT_LENGTH;
 
   return (
     <Card>
@@ -24,6 +30,7 @@ export function GoalSummary({ goal }) {
               key={id}
               style={tw(
                 "min-w-36 flex-1 flex-row items-center gap-2.5 rounded-field bg-soft p-2.5",
+                isStacked && "min-w-full",
               )}
             >
               <AvatarBadge avatar={avatar} />

@@ -33,7 +33,7 @@ export function WishCard({ wish, onEdit }) {
         />
         <Text
           variant="strong"
-          className={["flex-1 pt-[11px]", fulfilled && "text-muted"]}
+          className={["flex-1 pb-2 pt-[11px]", fulfilled && "text-muted"]}
         >
           {title}
         </Text>
@@ -47,7 +47,7 @@ export function WishCard({ wish, onEdit }) {
         )}
       </View>
       {Boolean(note || url) && (
-        <View style={tw("pl-12 pr-2", !url && "pb-2.5")}>
+        <View style={tw("-mt-1.5 pl-12 pr-2", !url && "pb-2.5")}>
           {Boolean(note) && <Text variant="caption">{note}</Text>}
           {Boolean(url) && (
             <Chip
