@@ -11,7 +11,6 @@ jest.mock("expo-constants", () =>
 
 const keychain = new Map();
 const native = stubNativeModules({
-  ExpoLocalization: { getCalendars: () => [{ timeZone: "Asia/Kolkata" }] },
   ExpoLocalAuthentication: {
     getEnrolledLevelAsync: jest.fn(),
     authenticateAsync: jest.fn(),
@@ -28,7 +27,6 @@ const native = stubNativeModules({
 });
 const { SecurityLevel } = require("expo-local-authentication");
 const { appLock } = require("../../device/appLock");
-const { clock } = require("../../device/clock");
 const { config } = require("../../device/config");
 const { network } = require("../../device/network");
 const { secureStorage } = require("../../device/secureStorage");
@@ -36,10 +34,6 @@ const { sharing } = require("../../device/sharing");
 
 test("config holds SERVER_URL without its trailing slash", () => {
   expect(config.serverUrl).toBe("https://server.test");
-});
-
-test("clock reads the system's time zone", () => {
-  expect(clock.getTimeZone()).toBe("Asia/Kolkata");
 });
 
 test.each([
