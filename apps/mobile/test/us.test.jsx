@@ -5,6 +5,9 @@ import { PARTNER } from "./support/fixtures";
 import { pressButton, pressControl } from "./support/press";
 import { renderWithApp } from "./support/render";
 
+// FlatList renders further batches on a timer, which must not fire outside act().
+jest.useFakeTimers();
+
 const PARTNER_WISH = {
   id: "wish",
   ownerId: PARTNER.id,
