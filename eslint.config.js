@@ -80,6 +80,40 @@ export default [
     files: ["apps/*/src/**", "apps/mobile/device/**", "packages/**"],
     rules: { "no-console": "error" },
   },
+  {
+    files: [
+      "apps/mobile/{src,device}/**/*.{js,jsx}",
+      "packages/rules/src/**/*.js",
+    ],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        "crypto",
+        "Buffer",
+        "navigator",
+        "localStorage",
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...[
+          { property: "toSorted" },
+          { object: "Intl", property: "PluralRules" },
+          { object: "Intl", property: "RelativeTimeFormat" },
+          { object: "Intl", property: "Segmenter" },
+          { object: "Intl", property: "ListFormat" },
+        ].map((member) => ({ ...member, message: "Hermes lacks this." })),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXOpeningElement[name.name=/^(Switch|ActivityIndicator|Picker)$/]:has(JSXAttribute[name.name='aria-label']):not(:has(JSXAttribute[name.name='accessibilityLabel']))",
+          message:
+            "On a phone this component ignores aria-label; pass accessibilityLabel.",
+        },
+      ],
+    },
+  },
   restrictImports("apps/**"),
   restrictImports("packages/**", ["^@twomorrow/"]),
   restrictImports("apps/server/src/utils/**", [matchLayers("api")]),

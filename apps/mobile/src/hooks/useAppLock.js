@@ -4,7 +4,7 @@ import { useDeviceSetting } from "#hooks/useDeviceSetting";
 import { useListener } from "#hooks/useListener";
 import { useServices } from "#hooks/useServices";
 import { subscribeToAppState } from "#utils/appState";
-import { registerOverlay } from "#utils/overlays";
+import { registerOverlay } from "#utils/openDialogs";
 
 // Android's photo picker and share sheet also put the app in the background.
 const GRACE_PERIOD_MS = MINUTE_MS;

@@ -9,7 +9,7 @@ export function NextPageButton({ query, label }) {
       variant="ghost"
       small
       loading={query.isFetchingNextPage}
-      onPress={() => query.fetchNextPage()}
+      onPress={query.loadMore}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Reveal } from "#components/ui/Reveal";
 import { WindowLayer } from "#components/ui/WindowLayer";
 import { useTw } from "#hooks/useTw";
 import { playSuccessHaptic } from "#utils/haptics";
-import { useOverlayCount } from "#utils/overlays";
+import { useOverlayCount } from "#utils/openDialogs";
 
 function CelebrationLayer({
   title,

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Scrim } from "#components/ui/Scrim";
 import { ScrollPaneContext } from "#components/ui/ScrollPane";
 import { useTw } from "#hooks/useTw";
-import { registerOverlay } from "#utils/overlays";
+import { registerOverlay } from "#utils/openDialogs";
 
 /** A dimmed modal layer that ends above the keyboard and closes on a tap outside its content. */
 export function Overlay({ label, onClose, children }) {

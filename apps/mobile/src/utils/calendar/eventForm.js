@@ -78,12 +78,10 @@ function createGroupField(getError) {
   });
 }
 
-export const eventFormSchema = eventSchema
-  .pick(["title", "note"])
-  .shape({
-    when: createGroupField(getWhenError),
-    routine: createGroupField(getRoutineError),
-  });
+export const eventFormSchema = eventSchema.pick(["title", "note"]).shape({
+  when: createGroupField(getWhenError),
+  routine: createGroupField(getRoutineError),
+});
 
 function buildDefaultWhen(startDate, endDate) {
   return {
