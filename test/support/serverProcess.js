@@ -18,9 +18,9 @@ export async function findFreePort() {
   return port;
 }
 
-/** Runs `scriptPath` with exactly `env`. */
-export function spawnScript(scriptPath, env, args = []) {
-  const child = spawn(process.execPath, [scriptPath, ...args], { env });
+/** Runs `command` with exactly `env`. */
+export function spawnCommand(command, args, env) {
+  const child = spawn(command, args, { env });
   const exitCode = once(child, "close").then(([code]) => code);
   let output = "";
   child.stdout.on("data", (chunk) => (output += chunk));
@@ -30,7 +30,7 @@ export function spawnScript(scriptPath, env, args = []) {
     return new Promise((resolve, reject) => {
       child.stdout.on("data", () => output.includes(text) && resolve());
       exitCode.then((code) =>
-        reject(new Error(`${scriptPath} exited with ${code}: ${output}`)),
+        reject(new Error(`${args[0]} exited with ${code}: ${output}`)),
       );
     });
   }
@@ -47,6 +47,10 @@ export function spawnScript(scriptPath, env, args = []) {
     waitForOutput,
     stop,
   };
+}
+
+export function spawnScript(scriptPath, env, args = []) {
+  return spawnCommand(process.execPath, [scriptPath, ...args], env);
 }
 
 export function buildServerEnv({ databaseUrl, smtpUrl, mediaDirectory, port }) {

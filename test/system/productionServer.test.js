@@ -7,6 +7,7 @@ import { createCouple, createUser } from "../support/server.js";
 import {
   buildServerEnv,
   SERVER_DIRECTORY,
+  spawnCommand,
   spawnScript,
 } from "../support/serverProcess.js";
 
@@ -105,4 +106,14 @@ test("SIGTERM lets a running request finish", async () => {
 
   expect((await pendingProfile).name).toBe("Jo");
   expect(await exitCode).toBe(0);
+});
+
+test("SIGTERM to `npm start` stops the server", async () => {
+  const env = { ...process.env, ...buildServerEnv({ ...deployment, port: 0 }) };
+  const npmProcess = spawnCommand("npm", ["start"], env);
+  await npmProcess.waitForOutput("listening");
+
+  await npmProcess.stop();
+
+  expect(npmProcess.getOutput()).toContain('"msg":"stopped"');
 });
