@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import QuizScreen from "#app/connect/QuizScreen";
+import { QuizCard } from "#components/Quiz/QuizCard";
 import { screens } from "../src/app/connect/screens";
 import { NO_RESPONSE } from "./support/apiStub";
 import { pressControl } from "./support/press";
@@ -67,4 +68,25 @@ test("a queued submission says what the result waits for", async () => {
   expect(
     await screen.findByText(/as soon as your answers are sent/),
   ).toBeOnTheScreen();
+});
+
+test("the card announces a retake once the quiz has reopened", async () => {
+  await renderWithApp(<QuizCard />, {
+    routes: {
+      "GET /quiz": { ...QUIZ, partnerSubmitted: false },
+      "GET /quiz/results": { results: [{ id: "first" }], nextCursor: null },
+    },
+  });
+
+  expect(await screen.findByText("Ready for a retake")).toBeOnTheScreen();
+});
+
+test("the first-time introduction is hidden until the results have loaded", async () => {
+  await renderWithApp(QuizScreen, {
+    routes: { "GET /quiz": QUIZ, "GET /quiz/results": NO_RESPONSE },
+  });
+
+  await screen.findByRole("button", { name: "Start the quiz" });
+
+  expect(screen.queryByText("A map of you two")).not.toBeOnTheScreen();
 });

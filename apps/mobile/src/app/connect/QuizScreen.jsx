@@ -34,8 +34,11 @@ export default function QuizScreen({ navigation }) {
       <QueryBoundary query={quizQuery}>
         {(quiz) => (
           <>
-            <QuizStatus quiz={quiz} isRetake={hasResult} />
-            {(hasResult || quiz.state === "finished") && (
+            {/* Only the results tell an open first quiz from an open retake. */}
+            {(resultQuery.data || quiz.state !== "open") && (
+              <QuizStatus quiz={quiz} isRetake={hasResult} />
+            )}
+            {(hasResult || quiz.state !== "waiting") && (
               <QueryBoundary query={resultQuery}>
                 {([result]) => result && <QuizResult result={result} />}
               </QueryBoundary>
