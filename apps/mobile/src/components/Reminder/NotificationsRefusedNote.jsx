@@ -11,7 +11,8 @@ export function NotificationsRefusedNote() {
     <View style={tw("gap-3")}>
       <Text role="alert" variant="caption">
         Notifications are off for Twomorrow, so reminders and “thinking of you”
-        can’t reach you while the app is closed. You can allow them in Settings.
+        can’t reach you while the app is closed. You can allow them in your
+        phone’s settings.
       </Text>
       <Button
         small

@@ -53,19 +53,21 @@ export function ReminderPrimer() {
           className="flex-1"
           onPress={() => setIsDismissed(true)}
         />
-        <Button
-          small
-          variant="soft"
-          label="Remind me"
-          className="flex-1"
-          loading={enableNotifications.isPending}
-          onPress={() =>
-            enableNotifications.mutate(
-              { reminderTime },
-              { onSuccess: handlePermission },
-            )
-          }
-        />
+        {!isRefused && (
+          <Button
+            small
+            variant="soft"
+            label="Remind me"
+            className="flex-1"
+            loading={enableNotifications.isPending}
+            onPress={() =>
+              enableNotifications.mutate(
+                { reminderTime },
+                { onSuccess: handlePermission },
+              )
+            }
+          />
+        )}
       </View>
     </Card>
   );
