@@ -9,6 +9,8 @@ import { getMediaId } from "#utils/media/mediaSource";
 
 // A sheet's content is not virtualized, and a wedding day has hundreds of photos.
 const PAGE_SIZE = 48;
+// Four rows leave the sheet's action on screen on a small phone.
+const INITIAL_VISIBLE_COUNT = 16;
 
 function SelectableTile({ isSelected, ...props }) {
   const tw = useTw();
@@ -38,7 +40,7 @@ function SelectableTile({ isSelected, ...props }) {
 /** `value` lists the selected `items` in the order of selection. */
 export function SelectionGrid({ items, value, onChange }) {
   const tw = useTw();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
 
   function renderTile(item, index) {
     const otherItems = value.filter(
