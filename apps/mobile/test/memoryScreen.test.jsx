@@ -130,3 +130,21 @@ test("offline, a memory shows the diary's copy if that is newer than its own", a
 
   expect(await screen.findByText("New words")).toBeOnTheScreen();
 });
+
+test("a queued write that the server rejects is reported on its memory", async () => {
+  const expense = buildExpense();
+  const { api, setOnline } = await renderMemory({ expenses: [expense] });
+  api.routes[`PATCH /expenses/${expense.id}`] = createErrorResponse(409, {
+    error: "expenses_settled",
+    message: "They are settled.",
+  });
+  await setOnline(false);
+  fireEvent.press(screen.getByText("Car hire"));
+  fireEvent.press(screen.getByText("Sam"));
+  fireEvent.press(screen.getByText("Save expense"));
+  await screen.findByText("You owe Sam €40.00");
+
+  await setOnline(true);
+
+  expect(await screen.findByText("1 thing couldn’t be sent")).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ExpensesCard } from "#components/Expenses/ExpensesCard";
 import { SettleButton } from "#components/Expenses/SettleButton";
 import { RestoreBar } from "#components/Memories/RestoreBar";
+import { FailedWritesNotice } from "#components/Memory/FailedWritesNotice";
 import { MemoryGallery } from "#components/Memory/MemoryGallery";
 import { ReplacedTextCard } from "#components/Memory/ReplacedTextCard";
 import { StoryCard } from "#components/Memory/StoryCard";
@@ -31,6 +32,7 @@ export function MemoryDetails({ memory }) {
           <RestoreBar memory={memory} />
         </Card>
       )}
+      <FailedWritesNotice memoryId={memory.id} />
       {memory.replacedTexts.map((replacedText) => (
         <ReplacedTextCard
           key={replacedText.id}
