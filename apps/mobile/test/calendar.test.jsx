@@ -167,3 +167,33 @@ test("a file over the limit is refused with the reason", async () => {
 
   expect(await screen.findByText(/over 10 MB/)).toBeOnTheScreen();
 });
+
+describe("a truncated calendar", () => {
+  const NOTICE_TEXT = "Too many events to show";
+
+  async function renderTruncatedCalendar() {
+    const { api, emitEvent } = await renderCalendar();
+    api.routes["GET /events"] = {
+      events: [],
+      occurrences: [],
+      truncated: true,
+    };
+    await emitEvent({ type: "changed", resources: ["events"] });
+  }
+
+  test("links to the removal of imported events", async () => {
+    await renderTruncatedCalendar();
+
+    fireEvent.press(await screen.findByText(NOTICE_TEXT));
+
+    expect(await screen.findByText("Remove what I imported")).toBeOnTheScreen();
+  });
+
+  test("shows its notice in the agenda", async () => {
+    await renderTruncatedCalendar();
+
+    await pressButton("Show the agenda");
+
+    expect(await screen.findByText(NOTICE_TEXT)).toBeOnTheScreen();
+  });
+});

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { FlatList } from "react-native";
 import { CalendarStatus } from "#components/Calendar/CalendarStatus";
 import { DayOccurrences } from "#components/Calendar/DayOccurrences";
+import { TruncationNotice } from "#components/Calendar/TruncationNotice";
 import { Button } from "#components/ui/Button";
 import { EmptyState } from "#components/ui/EmptyState";
 import { useCalendar } from "#hooks/useCalendar";
@@ -33,6 +34,7 @@ export function AgendaView({ onOpen }) {
         <DayOccurrences {...item} today={today} onOpen={onOpen} />
       )}
       windowSize={7}
+      ListHeaderComponent={calendar.isTruncated ? <TruncationNotice /> : null}
       ListEmptyComponent={
         isLoaded ? (
           <EmptyState

@@ -2,6 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { CalendarStatus } from "#components/Calendar/CalendarStatus";
 import { DayOccurrences } from "#components/Calendar/DayOccurrences";
 import { MonthCard } from "#components/Calendar/MonthCard";
+import { TruncationNotice } from "#components/Calendar/TruncationNotice";
 import { ListRow } from "#components/ui/ListRow";
 import { ScrollPane } from "#components/ui/ScrollPane";
 import { useCalendar } from "#hooks/useCalendar";
@@ -23,6 +24,7 @@ export function MonthView({ onOpen }) {
         occurrencesByDate={calendar.occurrencesByDate}
       />
       <CalendarStatus calendar={calendar} compact />
+      {calendar.isTruncated && <TruncationNotice />}
       {(isFree || occurrences.length > 0) && (
         <DayOccurrences
           date={selectedDate}
