@@ -20,7 +20,6 @@ export function DiaryList({ query, memories, ...listProps }) {
   const [visibleIds, setVisibleIds] = useState([]);
   const handleViewableItemsChanged = useStableCallback(({ viewableItems }) => {
     setVisibleIds(viewableItems.map(({ key }) => key));
-    query.setVisibleItem(viewableItems[0]?.item);
   });
 
   function renderMemory({ item: memory, index }) {
