@@ -13,7 +13,13 @@ import { useTw } from "#hooks/useTw";
 import { parsePlaceText } from "./parsePlaceText.js";
 
 /** `onSelect` receives a finished place; `onPin` receives one whose name is still to be confirmed. */
-export function PlaceSearch({ initialText, onSelect, onPin, ...inputProps }) {
+export function PlaceSearch({
+  initialText,
+  footer,
+  onSelect,
+  onPin,
+  ...inputProps
+}) {
   const tw = useTw();
   const [text, setText] = useState(initialText);
   const { coordinatesMutation, deviceMutation } = usePinnedPlace();
@@ -31,7 +37,7 @@ export function PlaceSearch({ initialText, onSelect, onPin, ...inputProps }) {
         {...inputProps}
       />
       {/* The minimum height keeps the sheet still while suggestions change. */}
-      <View style={tw("min-h-[400px] gap-3")}>
+      <View style={tw("min-h-[416px] gap-3")}>
         {name !== "" && <PlaceSuggestions name={name} onSelect={onSelect} />}
         {coordinates && (
           <ListRow
@@ -59,6 +65,7 @@ export function PlaceSearch({ initialText, onSelect, onPin, ...inputProps }) {
             </Text>
           </>
         )}
+        {footer}
       </View>
     </>
   );

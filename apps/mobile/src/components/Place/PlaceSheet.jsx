@@ -19,7 +19,7 @@ export function PlaceSheet({ title, place, footer, onChange, onClose }) {
     <Sheet
       visible
       title={title}
-      footer={footer}
+      footer={pinnedPlace && footer}
       // Focusing any earlier would scroll to the field while it is still off screen.
       onOpen={() => searchInput.current?.focus()}
       onClose={onClose}
@@ -35,6 +35,7 @@ export function PlaceSheet({ title, place, footer, onChange, onClose }) {
           ref={searchInput}
           autoFocus={isPinned}
           initialText={isPinned ? "" : (place?.placeName ?? "")}
+          footer={footer}
           onSelect={selectPlace}
           onPin={setPinnedPlace}
         />

@@ -1,4 +1,5 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
+import PartyPopper from "lucide-react-native/icons/party-popper";
 import { useState } from "react";
 import { View } from "react-native";
 import { GroupHeading } from "#components/Record/GroupHeading";
@@ -6,9 +7,10 @@ import { TodoComposer } from "#components/Todos/TodoComposer";
 import { TodoEditor } from "#components/Todos/TodoEditor";
 import { TodoRow } from "#components/Todos/TodoRow";
 import { TodoSkeleton } from "#components/Todos/TodoSkeleton";
+import { Card } from "#components/ui/Card";
 import { EmptyState } from "#components/ui/EmptyState";
+import { ListRow } from "#components/ui/ListRow";
 import { PagedList } from "#components/ui/PagedList";
-import { Text } from "#components/ui/Text";
 import { useTodos } from "#hooks/useTodos";
 import { useTw } from "#hooks/useTw";
 
@@ -16,9 +18,13 @@ function DoneHeading({ isEverythingDone }) {
   return (
     <>
       {isEverythingDone && (
-        <Text className="py-4 text-center text-muted">
-          All done. Put your feet up.
-        </Text>
+        <Card className="mb-2">
+          <ListRow
+            icon={PartyPopper}
+            title="All done"
+            subtitle="Put your feet up."
+          />
+        </Card>
       )}
       <GroupHeading>Done</GroupHeading>
     </>

@@ -52,6 +52,7 @@ export function WishCard({ wish, onEdit }) {
           {Boolean(url) && (
             <Chip
               role="link"
+              className="py-2"
               icon={ExternalLink}
               label={getLinkHost(url)}
               onPress={() => openLink(url)}
