@@ -8,6 +8,7 @@ export * from "./fields.js";
 export * from "./goals.js";
 export * from "./harmony.js";
 export * from "./invites.js";
+export * from "./json.js";
 export * from "./media.js";
 export * from "./memories.js";
 export * from "./money.js";

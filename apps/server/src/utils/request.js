@@ -1,4 +1,4 @@
-import { isUuid } from "@twomorrow/rules";
+import { isUuid, parseJson } from "@twomorrow/rules";
 import readRawBody from "raw-body";
 import { ValidationError } from "yup";
 import { ApiError, createInputError, createNotFoundError } from "#utils/errors";
@@ -43,15 +43,6 @@ export function validateInput(schema, input) {
         ? `${error.path} must be of type ${error.params.type}.`
         : error.message;
     throw createInputError(message, error.path || undefined);
-  }
-}
-
-/** Returns null for malformed `text`, whose SyntaxError would quote it. */
-export function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
   }
 }
 

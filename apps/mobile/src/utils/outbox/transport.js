@@ -1,12 +1,5 @@
+import { parseJson } from "@twomorrow/rules";
 import { createNetworkError, createResponseError } from "#utils/apiError";
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
 
 /** Turns outbox entries into HTTP requests. Both functions reject with an ApiError. */
 export function createTransport({ api, services, onError }) {

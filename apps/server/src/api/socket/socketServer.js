@@ -1,9 +1,9 @@
+import { parseJson } from "@twomorrow/rules";
 import { WebSocketServer } from "ws";
 import { createConnectionRegistry } from "#api/socket/connectionRegistry";
 import { ApiError } from "#utils/errors";
 import { startEventListener } from "#utils/eventListener";
 import { CLOSE_CODE_SESSION_ENDED } from "#utils/events";
-import { parseJson } from "#utils/request";
 import { loadViewerByToken } from "#utils/viewer";
 
 const MAX_MESSAGE_BYTES = 1024;
