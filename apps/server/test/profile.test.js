@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_AVATAR } from "@twomorrow/rules";
 import { createCouple, createUser } from "@twomorrow/test/server";
+import { openSocket } from "@twomorrow/test/socket";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
 import { describe, expect, test } from "vitest";
 
@@ -79,6 +80,17 @@ test("the partner's profile holds no address or birth date", async () => {
     "name",
     "tz",
   ]);
+});
+
+test("a new name makes the partner refetch the quiz results", async () => {
+  const { alex, sam } = await createCouple(server);
+  const socket = await openSocket(server, sam);
+
+  await alex.patch("/me", { name: "Jo" });
+
+  await expect
+    .poll(() => socket.events, { timeout: 10_000 })
+    .toContainEqual({ type: "changed", resources: ["me", "quizResults"] });
 });
 
 describe("a change of address", () => {

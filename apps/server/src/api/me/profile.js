@@ -64,7 +64,8 @@ export async function updateProfile(tx, viewer, changes) {
   const isVisibleToPartner =
     viewer.couple && (name || avatar || hasZoneChanged);
   if (isVisibleToPartner) {
-    await publishToCouple(tx, viewer, { resources: ["me"] });
+    // The texts of quiz results contain both names.
+    await publishToCouple(tx, viewer, { resources: ["me", "quizResults"] });
   } else {
     await publishToUsers(tx, [viewer.user.id], { resources: ["me"] });
   }
