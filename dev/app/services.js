@@ -4,6 +4,7 @@ import { captureView } from "./captureView.js";
 import { createClock } from "./clock.js";
 import { createFiles } from "./files.js";
 import { gallery } from "./gallery.js";
+import { haptics } from "./haptics.js";
 import { images } from "./images.js";
 import { location } from "./location.js";
 import { MapFrame } from "./MapFrame.jsx";
@@ -43,6 +44,7 @@ export async function createServices(searchParams) {
     network,
     createSocket: (url) => new WebSocket(url),
     openSettings: async () => console.info("[settings] opened"),
+    haptics,
     sharing,
     push: createPush(phoneName),
     subscription: createSubscription({ serverUrl, secureStorage, devStorage }),

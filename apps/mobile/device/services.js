@@ -8,6 +8,7 @@ import { config } from "./config";
 import { startCrashReports } from "./crashReports";
 import { files } from "./files";
 import { gallery } from "./gallery";
+import { haptics } from "./haptics";
 import { images } from "./images";
 import { location } from "./location";
 import { MapFrame } from "./MapFrame.jsx";
@@ -27,6 +28,7 @@ export const services = {
   network,
   createSocket: (url) => new WebSocket(url),
   openSettings,
+  haptics,
   sharing,
   push,
   widget,

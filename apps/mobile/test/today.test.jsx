@@ -1,5 +1,4 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
-import { playSuccessHaptic } from "#utils/haptics";
 import {
   OPEN_TODAY,
   OTHER_QUESTION,
@@ -8,8 +7,6 @@ import {
   UNLOCKED_FIELDS,
   WAITING_FIELDS,
 } from "./support/today";
-
-jest.mock("#utils/haptics");
 
 const NEXT_DAY = {
   ...OPEN_TODAY,
@@ -62,15 +59,14 @@ test("the partner's local time is shown when it differs", async () => {
 });
 
 test("the reveal plays once, even across a restart", async () => {
-  const { updateToday, restart } = await renderToday(WAITING_FIELDS);
-  playSuccessHaptic.mockClear();
+  const { services, updateToday, restart } = await renderToday(WAITING_FIELDS);
   await updateToday(UNLOCKED_FIELDS);
   await screen.findByText("The ferry");
 
   await restart();
   await screen.findByText("The ferry");
 
-  expect(playSuccessHaptic).toHaveBeenCalledTimes(1);
+  expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
 test("an unlock that was missed overnight is offered the next day", async () => {

@@ -5,9 +5,9 @@ import { useCapsuleWrites } from "#hooks/useCapsuleWrites";
 import { useDraftForm } from "#hooks/useDraftForm";
 import { useLocalDate } from "#hooks/useNow";
 import { useReleaseFile } from "#hooks/useReleaseFile";
+import { useServices } from "#hooks/useServices";
 import { confirmAction } from "#utils/confirm";
 import { formatDayMonth } from "#utils/format";
-import { playSuccessHaptic } from "#utils/haptics";
 import { setFormError } from "#utils/setFormError";
 import { showToast } from "#utils/toasts";
 
@@ -33,6 +33,7 @@ const FILE_FIELDS = {
 };
 
 export function useCapsuleForm(onSealed) {
+  const { haptics } = useServices();
   const releaseFile = useReleaseFile();
   const today = useLocalDate();
   const { sealCapsule } = useCapsuleWrites();
@@ -57,7 +58,7 @@ export function useCapsuleForm(onSealed) {
       return setFormError(form, error);
     }
     form.clearDraft();
-    playSuccessHaptic();
+    haptics.playSuccess();
     showToast("Your capsule is sealed");
     onSealed();
     await Promise.all(

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useApiMutation } from "#hooks/useApiMutation";
 import { useOutbox } from "#hooks/useOutbox";
+import { useServices } from "#hooks/useServices";
 import { CAPSULE_WRITE_KIND } from "#utils/capsules";
 import { createId } from "#utils/createId";
-import { playSelectionHaptic } from "#utils/haptics";
 import { showErrorToast } from "#utils/toasts";
 
 const RESOURCES = ["capsules"];
@@ -46,10 +46,11 @@ export function useCapsuleWrites() {
 
 /** A tap is an unlock check, so it needs the network and is never queued. */
 export function useTapCapsule(id) {
+  const { haptics } = useServices();
   return useApiMutation({
     request: () => ({ method: "POST", url: `/capsules/${id}/taps` }),
     resources: RESOURCES,
-    onSuccess: () => void playSelectionHaptic(),
+    onSuccess: haptics.playSelection,
     onError: showErrorToast,
   });
 }

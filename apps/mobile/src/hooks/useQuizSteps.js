@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from "react";
 import { useQuizActions } from "#hooks/useQuiz";
-import { playSelectionHaptic } from "#utils/haptics";
+import { useServices } from "#hooks/useServices";
 
 // Shows the choice before moving on, and keeps a double tap from answering the next statement.
 const ADVANCE_DELAY_MS = 280;
 
 /** Steps through `quiz` from its first unanswered statement. `statement` is undefined after the last. */
 export function useQuizSteps({ statements, myAnswers }) {
+  const { haptics } = useServices();
   const { saveAnswer } = useQuizActions();
   const firstUnansweredIndex = statements.findIndex(({ id }) => !myAnswers[id]);
   const maxIndex =
@@ -24,7 +25,7 @@ export function useQuizSteps({ statements, myAnswers }) {
   }
 
   function answerStatement(value) {
-    playSelectionHaptic();
+    haptics.playSelection();
     saveAnswer(statement.id, value);
     clearTimeout(advanceTimer.current);
     advanceTimer.current = setTimeout(() => moveBy(1), ADVANCE_DELAY_MS);

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useDraft } from "#hooks/useDraft";
 import { useIsForeground } from "#hooks/useIsForeground";
-import { playSuccessHaptic } from "#utils/haptics";
+import { useServices } from "#hooks/useServices";
 
 /** Holds the id of the day of `date` from the user's answer until they have seen the unlock. */
 export function useAwaitedDayId(date) {
@@ -11,6 +11,7 @@ export function useAwaitedDayId(date) {
 
 /** True when this is the first time that the user sees `day` unlocked after answering it. */
 export function useReveal(day) {
+  const { haptics } = useServices();
   const [awaitedDayId, setAwaitedDayId, clearAwaitedDayId] = useAwaitedDayId(
     day.date,
   );
@@ -27,10 +28,10 @@ export function useReveal(day) {
 
   useEffect(() => {
     if (!shouldReveal) return;
-    playSuccessHaptic();
+    haptics.playSuccess();
     setHasRevealed(true);
     clearAwaitedDayId();
-  }, [clearAwaitedDayId, shouldReveal]);
+  }, [clearAwaitedDayId, haptics, shouldReveal]);
 
   return shouldReveal || hasRevealed;
 }

@@ -1,15 +1,16 @@
 import { useApiMutation } from "#hooks/useApiMutation";
 import { useCouple } from "#hooks/useCouple";
-import { playSuccessHaptic } from "#utils/haptics";
+import { useServices } from "#hooks/useServices";
 import { showErrorToast, showToast } from "#utils/toasts";
 
 /** A nudge means "now", so it bypasses the outbox and fails offline. */
 export function useSendNudge() {
+  const { haptics } = useServices();
   const { partner } = useCouple();
   return useApiMutation({
     request: () => ({ method: "POST", url: "/nudges" }),
     onSuccess() {
-      playSuccessHaptic();
+      haptics.playSuccess();
       showToast(`${partner.name} will know you’re thinking of them.`);
     },
     onError: showErrorToast,

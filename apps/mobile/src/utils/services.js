@@ -11,6 +11,7 @@ import { createContext } from "react";
  * @property {{subscribe(listener: (isOnline: boolean) => void): () => void}} network
  * @property {(url: string) => WebSocket} createSocket
  * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
+ * @property {{playSelection(): void, playSuccess(): void}} haptics
  * @property {SharingService} sharing
  * @property {FileService} files
  * @property {{pickFromLibrary({limit, allowsVideos}), takePhoto(), recoverAssets()}} picker

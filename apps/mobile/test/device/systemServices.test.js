@@ -11,6 +11,7 @@ jest.mock("expo-constants", () =>
 
 const keychain = new Map();
 const native = stubNativeModules({
+  ExpoHaptics: { selectionAsync: jest.fn(), notificationAsync: jest.fn() },
   ExpoLocalAuthentication: {
     getEnrolledLevelAsync: jest.fn(),
     authenticateAsync: jest.fn(),
@@ -28,6 +29,7 @@ const native = stubNativeModules({
 const { SecurityLevel } = require("expo-local-authentication");
 const { appLock } = require("../../device/appLock");
 const { config } = require("../../device/config");
+const { haptics } = require("../../device/haptics");
 const { network } = require("../../device/network");
 const { secureStorage } = require("../../device/secureStorage");
 const { sharing } = require("../../device/sharing");
@@ -51,6 +53,20 @@ test("network is read again on returning to the foreground", async () => {
   network.subscribe(jest.fn());
   await setAppState("active");
   expect(NetInfo.refresh).toHaveBeenCalled();
+});
+
+describe("haptics", () => {
+  test("playSelection plays the system's selection feedback", () => {
+    haptics.playSelection();
+    expect(native.ExpoHaptics.selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("playSuccess plays the system's success feedback", () => {
+    haptics.playSuccess();
+    expect(native.ExpoHaptics.notificationAsync).toHaveBeenCalledWith(
+      "success",
+    );
+  });
 });
 
 describe("secureStorage", () => {

@@ -44,6 +44,7 @@ export function createFakeServices(overrides) {
     socketServer,
     createSocket: socketServer.createSocket,
     openSettings: jest.fn(async () => {}),
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     sharing: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

@@ -7,8 +7,8 @@ import { Card } from "#components/ui/Card";
 import { IconButton } from "#components/ui/IconButton";
 import { ScrollPane } from "#components/ui/ScrollPane";
 import { SegmentedControl } from "#components/ui/SegmentedControl";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSelectionHaptic } from "#utils/haptics";
 import { CATEGORIES, listFeatures, shuffleAvatar } from "./features";
 
 const PORTRAIT_HEIGHT_RATIO = 0.2;
@@ -16,11 +16,12 @@ const PORTRAIT_HEIGHT_RATIO = 0.2;
 /** A pinned portrait above scrolling options. Fills its parent. */
 export function AvatarBuilder({ avatar, onChange }) {
   const tw = useTw();
+  const { haptics } = useServices();
   const { height } = useWindowDimensions();
   const [category, setCategory] = useState(CATEGORIES[0].value);
 
   function changeAvatar(nextAvatar) {
-    playSelectionHaptic();
+    haptics.playSelection();
     onChange(nextAvatar);
   }
 

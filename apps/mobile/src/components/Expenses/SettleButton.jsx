@@ -4,12 +4,13 @@ import { ErrorText } from "#components/ui/ErrorText";
 import { Text } from "#components/ui/Text";
 import { useCouple } from "#hooks/useCouple";
 import { useMe } from "#hooks/useMe";
+import { useServices } from "#hooks/useServices";
 import { useSettlement } from "#hooks/useSettlement";
 import { confirmAction } from "#utils/confirm";
-import { playSuccessHaptic } from "#utils/haptics";
 import { describeBalances } from "#utils/memories/descriptions";
 
 export function SettleButton({ memory }) {
+  const { haptics } = useServices();
   const me = useMe();
   const { partner } = useCouple();
   const { settlement, hasPendingExpenses } = useSettlement(memory);
@@ -24,7 +25,9 @@ export function SettleButton({ memory }) {
       cancelLabel: "Not yet",
     });
     if (!isConfirmed) return;
-    settlement.mutate(memory.expensesVersion, { onSuccess: playSuccessHaptic });
+    settlement.mutate(memory.expensesVersion, {
+      onSuccess: haptics.playSuccess,
+    });
   }
 
   if (memory.settled || memory.expenses.length === 0) return null;

@@ -9,18 +9,19 @@ import { Chip } from "#components/ui/Chip";
 import { Reveal } from "#components/ui/Reveal";
 import { Section } from "#components/ui/Section";
 import { Text } from "#components/ui/Text";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
 import { formatRelativeDate, formatTimeRange } from "#utils/calendar/eventText";
 import { formatLocalDate } from "#utils/format";
-import { playSelectionHaptic } from "#utils/haptics";
 
 export function GapCard({ gap, today, onPlan }) {
   const tw = useTw();
+  const { haptics } = useServices();
   const [skipCount, setSkipCount] = useState(0);
   const idea = gap.ideas[skipCount % gap.ideas.length];
 
   function showNextIdea() {
-    playSelectionHaptic();
+    haptics.playSelection();
     setSkipCount(skipCount + 1);
   }
 

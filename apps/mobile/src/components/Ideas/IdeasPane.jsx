@@ -6,8 +6,8 @@ import { PagedList } from "#components/ui/PagedList";
 import { Text } from "#components/ui/Text";
 import { useIdeas } from "#hooks/useIdeas";
 import { useLocalDate } from "#hooks/useNow";
+import { useServices } from "#hooks/useServices";
 import { formatDateTime } from "#utils/format";
-import { playSuccessHaptic } from "#utils/haptics";
 import { showErrorToast, showUndoToast } from "#utils/toasts";
 
 const TOGETHER_TEXTS = {
@@ -24,6 +24,7 @@ const APART_TEXTS = {
 };
 
 export function IdeasPane() {
+  const { haptics } = useServices();
   const navigation = useNavigation();
   const today = useLocalDate();
   const { query, gaps, planIdea } = useIdeas();
@@ -32,7 +33,7 @@ export function IdeasPane() {
   async function handlePlan(gap, idea) {
     try {
       const undoPlan = await planIdea(gap, idea);
-      playSuccessHaptic();
+      haptics.playSuccess();
       showUndoToast(`Planned for ${formatDateTime(idea.start)}`, undoPlan);
     } catch (error) {
       showErrorToast(error);

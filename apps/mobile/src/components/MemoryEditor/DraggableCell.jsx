@@ -10,8 +10,8 @@ import {
   GRID_CELL_CLASSES,
   GRID_COLUMN_COUNT,
 } from "#components/Memory/AttachmentGrid";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSelectionHaptic } from "#utils/haptics";
 
 const LONG_PRESS_MS = 300;
 const DRAG_SCALE = 1.08;
@@ -28,12 +28,13 @@ function getDropIndex(index, count, columnOffset, rowOffset) {
 /** A square grid cell that a long press lifts. `onDrop` gets the index under it. */
 export function DraggableCell({ index, count, onDrop, children }) {
   const tw = useTw();
+  const { haptics } = useServices();
   const cellSize = useRef(1);
   const [isDragging, setIsDragging] = useState(false);
   const offset = useSharedValue({ x: 0, y: 0 });
 
   function startDrag() {
-    playSelectionHaptic();
+    haptics.playSelection();
     setIsDragging(true);
   }
 

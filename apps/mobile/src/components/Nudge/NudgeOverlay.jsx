@@ -12,22 +12,23 @@ import { Text } from "#components/ui/Text";
 import { useCouple } from "#hooks/useCouple";
 import { useNow } from "#hooks/useNow";
 import { useSendNudge } from "#hooks/useSendNudge";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
 import { useUnseenNudge } from "#hooks/useUnseenNudge";
 import { formatDateTime } from "#utils/format";
-import { playSuccessHaptic } from "#utils/haptics";
 
 function NudgeCard({ nudge, onClose }) {
   const tw = useTw();
+  const { haptics } = useServices();
   const { partner } = useCouple();
   const { mutate: sendNudge, isPending } = useSendNudge();
   const isRecent = useNow() - Date.parse(nudge.sentAt) < 2 * MINUTE_MS;
   const title = `${partner.name} ${isRecent ? "is" : "was"} thinking of you`;
 
   useEffect(() => {
-    playSuccessHaptic();
+    haptics.playSuccess();
     AccessibilityInfo.announceForAccessibility("Thinking of you");
-  }, []);
+  }, [haptics]);
 
   return (
     <Gradient className="flex-row items-center rounded-card bg-brand py-2 pl-3 pr-1 shadow-card">

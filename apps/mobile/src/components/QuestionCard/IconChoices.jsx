@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { Icon } from "#components/ui/Icon";
 import { Text } from "#components/ui/Text";
 import { Touchable } from "#components/ui/Touchable";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSelectionHaptic } from "#utils/haptics";
 
 function IconChoice({ option, isChecked, onPress }) {
   const color = isChecked ? "on-brand" : "accent";
@@ -32,9 +32,10 @@ function IconChoice({ option, isChecked, onPress }) {
 /** One row of radio tiles for `options`, each `{value, label, icon, fill?}`. */
 export function IconChoices({ label, options, value, onSelect }) {
   const tw = useTw();
+  const { haptics } = useServices();
 
   function selectOption(option) {
-    playSelectionHaptic();
+    haptics.playSelection();
     onSelect(option.value);
   }
 

@@ -4,12 +4,13 @@ import { Button } from "#components/ui/Button";
 import { Text } from "#components/ui/Text";
 import { useCouple } from "#hooks/useCouple";
 import { useRoundMutations } from "#hooks/useRounds";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSelectionHaptic } from "#utils/haptics";
 import { describeOpenRound, getResponseLabel } from "./roundTexts.js";
 
 export function OpenRound({ round }) {
   const tw = useTw();
+  const { haptics } = useServices();
   const { partner } = useCouple();
   const { responseMutation, skipMutation } = useRoundMutations(round);
   const isBusy = responseMutation.isPending || skipMutation.isPending;
@@ -19,7 +20,7 @@ export function OpenRound({ round }) {
 
   function submitResponse(response) {
     if (isBusy) return;
-    playSelectionHaptic();
+    haptics.playSelection();
     responseMutation.mutate({ response });
   }
 

@@ -7,19 +7,20 @@ import { Reveal } from "#components/ui/Reveal";
 import { Text } from "#components/ui/Text";
 import { useCouple } from "#hooks/useCouple";
 import { useRoundMutations } from "#hooks/useRounds";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSuccessHaptic } from "#utils/haptics";
 import { describeOutcome } from "./roundTexts.js";
 
 export function RoundReveal({ round }) {
   const tw = useTw();
+  const { haptics } = useServices();
   const { partner } = useCouple();
   const { seenMutation } = useRoundMutations(round);
 
   useFocusEffect(
     useCallback(() => {
-      playSuccessHaptic();
-    }, []),
+      haptics.playSuccess();
+    }, [haptics]),
   );
 
   return (

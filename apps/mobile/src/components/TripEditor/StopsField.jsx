@@ -10,7 +10,7 @@ import { Button } from "#components/ui/Button";
 import { ErrorText } from "#components/ui/ErrorText";
 import { Section } from "#components/ui/Section";
 import { Text } from "#components/ui/Text";
-import { playSelectionHaptic } from "#utils/haptics";
+import { useServices } from "#hooks/useServices";
 
 function getHint(stopCount) {
   if (stopCount === 0) return "Add them in the order you travel.";
@@ -19,6 +19,7 @@ function getHint(stopCount) {
 }
 
 export function StopsField({ value: stops, onChange, error }) {
+  const { haptics } = useServices();
   // stops.length selects a new stop.
   const [editedIndex, setEditedIndex] = useState(null);
 
@@ -35,7 +36,7 @@ export function StopsField({ value: stops, onChange, error }) {
     const swappedStops = [...stops];
     swappedStops[index] = stops[otherIndex];
     swappedStops[otherIndex] = stops[index];
-    playSelectionHaptic();
+    haptics.playSelection();
     onChange(swappedStops);
   }
 

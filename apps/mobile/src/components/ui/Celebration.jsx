@@ -7,8 +7,8 @@ import { Confetti } from "#components/ui/Confetti";
 import { Gradient } from "#components/ui/Gradient";
 import { Reveal } from "#components/ui/Reveal";
 import { WindowLayer } from "#components/ui/WindowLayer";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSuccessHaptic } from "#utils/haptics";
 import { useOverlayCount } from "#utils/openDialogs";
 
 function CelebrationLayer({
@@ -19,12 +19,13 @@ function CelebrationLayer({
   children,
 }) {
   const tw = useTw();
+  const { haptics } = useServices();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     Keyboard.dismiss();
-    playSuccessHaptic();
-  }, []);
+    haptics.playSuccess();
+  }, [haptics]);
 
   return (
     <WindowLayer label={title} onRequestClose={onClose}>

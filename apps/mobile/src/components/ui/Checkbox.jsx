@@ -2,14 +2,15 @@ import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 import { Icon } from "#components/ui/Icon";
 import { Touchable } from "#components/ui/Touchable";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSelectionHaptic } from "#utils/haptics";
 
 export function Checkbox({ label, value, onChange, disabled, className }) {
   const tw = useTw();
+  const { haptics } = useServices();
 
   function handlePress() {
-    playSelectionHaptic();
+    haptics.playSelection();
     onChange(!value);
   }
 

@@ -4,8 +4,8 @@ import { Field } from "#components/ui/Field";
 import { Icon } from "#components/ui/Icon";
 import { Text } from "#components/ui/Text";
 import { Touchable } from "#components/ui/Touchable";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSelectionHaptic } from "#utils/haptics";
 
 function Choice({ label, icon, checked, multiple, ...props }) {
   const color = checked ? "on-brand" : "accent";
@@ -46,9 +46,10 @@ export function ChoiceChips({
   ...fieldProps
 }) {
   const tw = useTw();
+  const { haptics } = useServices();
 
   function selectOption(option) {
-    playSelectionHaptic();
+    haptics.playSelection();
     onChange(multiple ? toggleValue(value, option.value) : option.value);
   }
 

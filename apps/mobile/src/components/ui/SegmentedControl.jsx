@@ -3,8 +3,8 @@ import { ScrollView, View } from "react-native";
 import { Text } from "#components/ui/Text";
 import { Touchable } from "#components/ui/Touchable";
 import { useIsNarrow } from "#hooks/useIsNarrow";
+import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { playSelectionHaptic } from "#utils/haptics";
 
 // Leaves the previous segment partly visible after scrolling to the selected one.
 const SCROLL_MARGIN = 96;
@@ -17,6 +17,7 @@ export function SegmentedControl({
   className,
 }) {
   const tw = useTw();
+  const { haptics } = useServices();
   const isCompact = useIsNarrow() && options.length > 3;
   const scrollView = useRef(null);
   const offsets = useRef(new Map());
@@ -27,7 +28,7 @@ export function SegmentedControl({
       (offsets.current.get(option.value) ?? 0) - SCROLL_MARGIN,
     );
     scrollView.current.scrollTo({ x });
-    playSelectionHaptic();
+    haptics.playSelection();
     onChange(option.value);
   }
 

@@ -1,0 +1,14 @@
+import {
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from "expo-haptics";
+
+export const haptics = {
+  playSelection() {
+    selectionAsync();
+  },
+  playSuccess() {
+    notificationAsync(NotificationFeedbackType.Success);
+  },
+};
