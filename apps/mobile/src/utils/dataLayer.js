@@ -42,6 +42,7 @@ export function createDataLayer({ services, session, onSessionEnd }) {
     transport,
     serverClock,
     requestRefetch: refetchThrottle.requestRefetch,
+    saveQueryCache: persistence.save,
     releaseFile: (file) => fileCleanup.releaseFile(file),
   });
   const fileCleanup = createFileCleanup({

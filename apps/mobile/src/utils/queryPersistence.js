@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 import { MINUTE_MS } from "@twomorrow/rules";
@@ -66,19 +67,22 @@ function serializeCache({ clientState, ...metadata }) {
 
 export function createQueryPersistence({ queryClient, services, userId }) {
   const { storage } = services;
+  const storageKey = `queries:${userId}`;
   let isCleared = false;
 
+  // The persister throttles its writes and cannot cancel one that is scheduled.
+  async function setItem(key, value) {
+    if (!isCleared) await storage.setItem(key, value);
+  }
+
   const persister = createAsyncStoragePersister({
-    storage: {
-      ...storage,
-      // The persister throttles its writes and cannot cancel one that is scheduled.
-      async setItem(key, value) {
-        if (!isCleared) await storage.setItem(key, value);
-      },
-    },
-    key: `queries:${userId}`,
+    storage: { ...storage, setItem },
+    key: storageKey,
     serialize: serializeCache,
   });
+  const unthrottledPersister = {
+    persistClient: (client) => setItem(storageKey, serializeCache(client)),
+  };
   const options = {
     queryClient,
     persister,
@@ -93,6 +97,8 @@ export function createQueryPersistence({ queryClient, services, userId }) {
         services.crashReports.reportError,
       ),
     start: () => persistQueryClientSubscribe(options),
+    save: () =>
+      persistQueryClientSave({ ...options, persister: unthrottledPersister }),
     clear() {
       isCleared = true;
       return persister.removeClient();

@@ -183,3 +183,27 @@ describe("a sent write stays overlaid", () => {
     expect(restartedPhone.listEntries()).toMatchObject([{ status: "sent" }]);
   });
 });
+
+describe("a restart just after a sent write was refetched", () => {
+  async function restartAfterRefetch() {
+    const phone = await startDataLayer({
+      routes: { "GET /notes": ["a"], "DELETE /notes/a": {} },
+    });
+    phone.mountQuery("notes");
+    await advanceTime(10_000);
+    phone.routes["GET /notes"] = [];
+    await phone.outbox.submit(buildWrite("DELETE", "a"));
+    await advanceTime();
+    return phone.restart();
+  }
+
+  test("restores the list with that write applied", async () => {
+    const { queryClient } = await restartAfterRefetch();
+    expect(queryClient.getQueryData(["notes"])).toEqual([]);
+  });
+
+  test("restores no outbox entry", async () => {
+    const { listEntries } = await restartAfterRefetch();
+    expect(listEntries()).toEqual([]);
+  });
+});

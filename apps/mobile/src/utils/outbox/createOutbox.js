@@ -25,6 +25,7 @@ export function createOutbox({
   transport,
   serverClock,
   requestRefetch,
+  saveQueryCache,
   releaseFile,
 }) {
   const { reportError } = services.crashReports;
@@ -77,11 +78,16 @@ export function createOutbox({
   }
 
   function removeRefetchedEntries() {
-    entries
+    const refetchedEntries = entries
       .getAll()
       .filter(({ status }) => status === "sent")
-      .filter(({ resources }) => hasRefetchedResources(queryClient, resources))
-      .forEach((entry) => removeEntryAndFile(entry).catch(reportError));
+      .filter(({ resources }) => hasRefetchedResources(queryClient, resources));
+    if (refetchedEntries.length === 0) return;
+    refetchedEntries.forEach(({ id }) => entries.removeFromMemory(id));
+    // A restart needs the stored entries until the stored cache reflects them too.
+    saveQueryCache()
+      .then(() => Promise.all(refetchedEntries.map(removeEntryAndFile)))
+      .catch(reportError);
   }
 
   function buildEntry(write) {

@@ -79,8 +79,12 @@ export function createEntryStore(namespace) {
     store.setState({ entries: [...getAll(), ...newEntries] });
   }
 
-  function remove(id) {
+  function removeFromMemory(id) {
     store.setState({ entries: getAll().filter((entry) => entry.id !== id) });
+  }
+
+  function remove(id) {
+    removeFromMemory(id);
     return namespace.remove(id);
   }
 
@@ -93,6 +97,7 @@ export function createEntryStore(namespace) {
     update,
     save,
     saveAndAddAll,
+    removeFromMemory,
     remove,
   };
 }
