@@ -69,8 +69,7 @@ test("a cleared draft is not restored", async () => {
 test("a draft is not restored in another couple", async () => {
   const { api, restart, services } = await renderEditedNote();
   api.routes["GET /me"] = { ...ME, coupleId: "another-couple" };
-  // A new version discards the cached profile.
-  services.config.appVersion = "2.0.0";
+  await services.storage.removeItem(`queries:${ME.id}`);
   await restart();
   expect(screen.getByLabelText("Text")).toHaveDisplayValue("");
 });

@@ -55,6 +55,14 @@ test("data whose last refetch failed is restored", async () => {
   expect(cache.getQueryData(["today"])).toEqual({ streak: 3 });
 });
 
+test("the cache is restored after an app update", async () => {
+  const phone = await startDataLayer();
+  phone.queryClient.setQueryData(["today"], { streak: 3 });
+  phone.services.config.appVersion = "2.0.0";
+  const cache = await restoreCache(phone);
+  expect(cache.getQueryData(["today"])).toEqual({ streak: 3 });
+});
+
 test("the stored cache fits an Android row, also in three-byte characters", async () => {
   const phone = await startWithOversizedCache();
   await advanceTime(10_000);

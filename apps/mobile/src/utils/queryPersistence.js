@@ -6,6 +6,8 @@ import {
 } from "@tanstack/react-query-persist-client";
 import { MINUTE_MS } from "@twomorrow/rules";
 
+// A change discards the stored cache, so the first launch afterwards needs the network.
+const CACHE_FORMAT_VERSION = "1";
 // Android cannot read a storage row over 2 MB, and a UTF-16 unit takes up to 3 bytes.
 const MAX_CACHE_LENGTH = 600_000;
 const LAUNCH_RESOURCES = ["me", "today"];
@@ -86,7 +88,7 @@ export function createQueryPersistence({ queryClient, services, userId }) {
   const options = {
     queryClient,
     persister,
-    buster: services.config.appVersion,
+    buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery },
   };
