@@ -4,18 +4,23 @@
  */
 export function stubNativeModules(stubsByName) {
   const core = require("expo-modules-core");
-  const { requireNativeModule, NativeModule } = core;
   // jest-expo imitates Expo Go, where background tasks and push tokens are disabled.
   const modules = { ExpoGo: null };
   for (const [name, stub] of Object.entries(stubsByName)) {
-    modules[name] = Object.assign(new NativeModule(), stub, {
+    modules[name] = Object.assign(new core.NativeModule(), stub, {
       __expo_module_name__: name,
     });
   }
-  jest
-    .spyOn(core, "requireNativeModule")
-    .mockImplementation((name) =>
-      name in modules ? modules[name] : requireNativeModule(name),
-    );
+  for (const loaderName of [
+    "requireNativeModule",
+    "requireOptionalNativeModule",
+  ]) {
+    const loadModule = core[loaderName];
+    jest
+      .spyOn(core, loaderName)
+      .mockImplementation((name) =>
+        name in modules ? modules[name] : loadModule(name),
+      );
+  }
   return modules;
 }
