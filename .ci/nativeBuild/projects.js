@@ -42,10 +42,12 @@ function readText(...pathSegments) {
 }
 
 function checkIosProject(projectDirectory) {
-  assert.match(
-    readText(projectDirectory, "ios/Twomorrow.xcodeproj/project.pbxproj"),
-    /ExpoWidgetsTarget\.appex/,
+  const xcodeProject = readText(
+    projectDirectory,
+    "ios/Twomorrow.xcodeproj/project.pbxproj",
   );
+  assert.match(xcodeProject, /SOURCEMAP_FILE = "\$\(PROJECT_DIR\)/);
+  assert.match(xcodeProject, /ExpoWidgetsTarget\.appex/);
   assert.match(
     readText(projectDirectory, "ios/ExpoWidgetsTarget/Couple.swift"),
     /struct Couple: Widget/,

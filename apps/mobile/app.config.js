@@ -1,4 +1,7 @@
-const { withGradleProperties } = require("expo/config-plugins");
+const {
+  withGradleProperties,
+  withXcodeProject,
+} = require("expo/config-plugins");
 const { version } = require("./package.json");
 const { colorSchemes } = require("./tailwind.config.js");
 
@@ -113,6 +116,18 @@ function withLargerAsyncStorage(config) {
   });
 }
 
+// Without SOURCEMAP_FILE, Xcode embeds 1.5 MB of debug information in the bundle. Gradle never does.
+function withSeparateSourceMap(config) {
+  return withXcodeProject(config, (xcodeConfig) => {
+    xcodeConfig.modResults.addBuildProperty(
+      "SOURCEMAP_FILE",
+      '"$(PROJECT_DIR)/main.jsbundle.map"',
+      "Release",
+    );
+    return xcodeConfig;
+  });
+}
+
 module.exports = {
   name: "Twomorrow",
   slug: "twomorrow",
@@ -157,6 +172,7 @@ module.exports = {
     ["expo-localization", { supportsRTL: false }],
     "expo-background-task",
     withLargerAsyncStorage,
+    withSeparateSourceMap,
     ...permissionPlugins,
     ...widgetPlugins,
   ],
