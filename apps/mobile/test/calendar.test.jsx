@@ -71,6 +71,40 @@ test("a skip made offline can be undone", async () => {
   expect(await screen.findByText("Bins out")).toBeOnTheScreen();
 });
 
+describe("editing one occurrence", () => {
+  const SKIP_ROUTE = `PUT ${EVENT_PATH}/skips/2027-01-15`;
+
+  async function saveOccurrence(createResponse) {
+    const app = await renderCalendar();
+    app.api.routes["POST /events"] = createResponse;
+    app.api.routes[SKIP_ROUTE] = {};
+    await pressButton(/Bins out/);
+    await pressButton("Change only this one");
+    await pressButton("Save event");
+    await waitFor(() =>
+      expect(app.api.listRequests("POST /events")).toHaveLength(1),
+    );
+    return app;
+  }
+
+  test("skips the original after a restart during the request", async () => {
+    const { api, restart } = await saveOccurrence(new Promise(() => {}));
+    api.routes["POST /events"] = {};
+
+    await restart();
+
+    await waitFor(() => expect(api.listRequests(SKIP_ROUTE)).toHaveLength(1));
+  });
+
+  test("keeps the original if the replacement is refused", async () => {
+    const { api } = await saveOccurrence(createErrorResponse(409));
+
+    await screen.findByText("That didn’t work.");
+
+    expect(api.listRequests(SKIP_ROUTE)).toEqual([]);
+  });
+});
+
 test("ending a routine offline keeps its earlier days", async () => {
   const { setOnline } = await renderCalendar();
   await setOnline(false);

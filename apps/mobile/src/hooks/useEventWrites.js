@@ -36,9 +36,12 @@ export function useEventWrites() {
     });
   }
 
-  async function replaceOccurrence(occurrence, replacement) {
-    await createRecord(replacement);
-    await enqueueSkipWrite("PUT", occurrence, replacement.id);
+  // Both are queued at once, so that a restart during the request cannot lose the skip.
+  function replaceOccurrence(occurrence, replacement) {
+    return Promise.all([
+      createRecord(replacement),
+      enqueueSkipWrite("PUT", occurrence, replacement.id),
+    ]);
   }
 
   return {

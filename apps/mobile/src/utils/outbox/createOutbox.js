@@ -66,9 +66,11 @@ export function createOutbox({
     entries.save(entry.id).catch(reportError);
   }
 
-  function dropEntry({ id }, error) {
-    entries.remove(id).catch(reportError);
-    resolveSubmit(id, { status: "refused", error });
+  function dropEntry(entry, error) {
+    for (const { id } of selectEntriesToDiscard(entries.getAll(), entry)) {
+      entries.remove(id).catch(reportError);
+      resolveSubmit(id, { status: "refused", error });
+    }
   }
 
   async function removeEntryAndFile({ id, file }) {
