@@ -3,6 +3,7 @@ import MemoryEditorScreen from "#app/memories/MemoryEditorScreen";
 import MemoryScreen from "#app/memories/MemoryScreen";
 import WishEditorScreen from "#app/wishes/WishEditorScreen";
 import { screens as memoryScreens } from "../src/app/memories/screens";
+import { createErrorResponse } from "./support/apiStub";
 import { buildExpense, buildMemory } from "./support/memoryFixtures";
 import { pressButton, pressText } from "./support/press";
 import { renderWithApp } from "./support/render";
@@ -114,6 +115,30 @@ describe("a record editor", () => {
 
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe("Tabs"));
     expect(screen.queryByText("Kept as a draft")).toBeNull();
+  });
+
+  test("restores no draft of a save that still awaited its response", async () => {
+    const { api, restart } = await typeWish();
+    api.routes["POST /wishes"] = () => new Promise(() => {});
+    await pressButton("Save wish");
+    await waitFor(() =>
+      expect(api.listRequests("POST /wishes")).toHaveLength(1),
+    );
+
+    await restart();
+
+    expect(screen.getByLabelText("Wish")).toHaveDisplayValue("");
+  });
+
+  test("restores the draft of a refused save", async () => {
+    const { api, restart } = await typeWish();
+    api.routes["POST /wishes"] = createErrorResponse(409);
+    await pressButton("Save wish");
+    await screen.findByText("That didn’t work.");
+
+    await restart();
+
+    expect(screen.getByLabelText("Wish")).toHaveDisplayValue("A kite");
   });
 
   test("starts over from a restored draft", async () => {

@@ -53,11 +53,10 @@ export function useCapsuleForm(onSealed) {
     if (!isConfirmed) return;
 
     try {
-      await sealCapsule(values, values[values.type]);
+      await form.submitDraft(sealCapsule(values, values[values.type]));
     } catch (error) {
       return setFormError(form, error);
     }
-    form.clearDraft();
     haptics.playSuccess();
     showToast("Your capsule is sealed");
     onSealed();

@@ -42,5 +42,28 @@ export function useDraftForm(key, options) {
     [draftKey, drafts],
   );
 
-  return Object.assign(form, { clearDraft, isRestored: Boolean(initialDraft) });
+  /**
+   * Awaits `submission`, an outbox write of the form's values, and keeps the draft only if it is
+   * refused. Meanwhile the outbox alone holds the values, so a restart cannot save them twice.
+   */
+  async function submitDraft(submission) {
+    const draft = drafts.getValue(draftKey);
+    clearDraft();
+    try {
+      await submission;
+    } catch (error) {
+      if (draft) {
+        drafts.setValue(draftKey, { ...draft, ...drafts.getValue(draftKey) });
+      }
+      throw error;
+    }
+    // The fields stay editable during the request.
+    clearDraft();
+  }
+
+  return Object.assign(form, {
+    clearDraft,
+    submitDraft,
+    isRestored: Boolean(initialDraft),
+  });
 }

@@ -40,8 +40,7 @@ export function useExpenseForm({
 
   async function submitChange(expense) {
     try {
-      await onChange({ original, expense });
-      form.clearDraft();
+      await form.submitDraft(onChange({ original, expense }));
       onDone();
     } catch (error) {
       setFormError(form, error);

@@ -33,9 +33,11 @@ export function useRecordForm({
   const submit = form.handleSubmit(async (values) => {
     const id = record?.id ?? createId();
     try {
-      if (record) await writes.updateRecord(record, pickChanges(form, values));
-      else await writes.createRecord({ ...values, id });
-      form.clearDraft();
+      await form.submitDraft(
+        record
+          ? writes.updateRecord(record, pickChanges(form, values))
+          : writes.createRecord({ ...values, id }),
+      );
       // The user may have left while the request was in flight.
       if (navigation.isFocused()) onSaved(id);
     } catch (error) {
