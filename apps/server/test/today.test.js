@@ -13,7 +13,7 @@ test("Today is one prepared statement, even with yesterday's question on it", as
   });
   server.clock.setTime("2027-03-11T06:40:00Z");
   await sam.get("/today");
-  const db = { query: vi.fn(server.db.query) };
+  const db = { queryInBatch: vi.fn(server.db.queryInBatch) };
 
   const today = await getToday(
     db,
@@ -21,7 +21,23 @@ test("Today is one prepared statement, even with yesterday's question on it", as
   );
 
   expect(today.previousDay.date).toBe("2027-03-10");
-  expect(db.query.mock.calls).toMatchObject([[{ name: "today" }]]);
+  expect(db.queryInBatch.mock.calls).toMatchObject([[{ name: "today" }, {}]]);
+});
+
+test("reads that share a batch equal the same reads made alone", async () => {
+  const couples = [await createCouple(server), await createCouple(server)];
+  for (const { alex } of couples) {
+    const { id } = await alex.get("/today");
+    await alex.put(`/days/${id}/answer`, { text: `Answer of ${alex.id}` });
+    await alex.post("/nudges");
+  }
+  const users = couples.flatMap(({ alex, sam }) => [alex, sam]);
+  const readToday = async ({ token }) =>
+    getToday(server.db, await loadViewerByToken(server.services, token));
+  const expectedDays = [];
+  for (const user of users) expectedDays.push(await readToday(user));
+
+  expect(await Promise.all(users.map(readToday))).toEqual(expectedDays);
 });
 
 test("days that are issued together get different questions and secrets", async () => {

@@ -16,9 +16,9 @@ const writeHeadersSchema = yup.object({
  */
 export async function lockCouple(tx, viewer) {
   const row = await tx.queryRow(sql`
-    UPDATE couples SET revision = revision + 1
+    SELECT ${COUPLE_COLUMNS} FROM couples
     WHERE id = ${viewer.couple.id} AND unpaired_at IS NULL
-    RETURNING ${COUPLE_COLUMNS}`);
+    FOR NO KEY UPDATE`);
   if (!row) throw createUnpairedError();
   return { ...viewer, couple: buildCouple(row, viewer.now) };
 }

@@ -1,4 +1,5 @@
 import pg from "pg";
+import { createBatchExecutor } from "#utils/batchQueries";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const { DATE, INT8 } = pg.types.builtins;
@@ -78,5 +79,7 @@ export function connectDatabase(databaseUrl, logger) {
     }
   }
 
-  return { ...createExecutor(pool), runTransaction, pool };
+  const executor = createExecutor(pool);
+  const queryInBatch = createBatchExecutor(executor.query);
+  return { ...executor, queryInBatch, runTransaction, pool };
 }

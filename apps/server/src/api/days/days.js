@@ -11,12 +11,12 @@ export const DAY_COLUMNS = sql`
   partner_answer.reply AS partner_reply`;
 
 /** The FROM clause for DAY_COLUMNS. */
-export function buildDaySource(viewer) {
+export function buildDaySource(userId) {
   return sql`days
     LEFT JOIN answers own_answer
-      ON own_answer.day_id = days.id AND own_answer.user_id = ${viewer.user.id}
+      ON own_answer.day_id = days.id AND own_answer.user_id = ${userId}
     LEFT JOIN answers partner_answer
-      ON partner_answer.day_id = days.id AND partner_answer.user_id <> ${viewer.user.id}`;
+      ON partner_answer.day_id = days.id AND partner_answer.user_id <> ${userId}`;
 }
 
 /** `text` is null for a partner's own question once they have deleted their account. */
@@ -56,7 +56,7 @@ export function presentDay(viewer, row) {
 /** The couple's days that satisfy the SQL `condition`, newest first. A null `limit` means all. */
 export async function listDays(db, viewer, condition, limit = null) {
   const rows = await db.query(sql`
-    SELECT ${DAY_COLUMNS} FROM ${buildDaySource(viewer)}
+    SELECT ${DAY_COLUMNS} FROM ${buildDaySource(viewer.user.id)}
     WHERE days.couple_id = ${viewer.couple.id} AND ${condition}
     ORDER BY days.date DESC LIMIT ${limit}`);
   return rows.map((row) => presentDay(viewer, row));

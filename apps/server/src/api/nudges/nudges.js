@@ -6,15 +6,15 @@ import { publishToUsers } from "#utils/events";
 const NUDGE_INTERVAL_MS = MINUTE_MS;
 
 /** A scalar subquery for the partner's latest unseen nudge, as `{ id, sentAt }` or NULL. */
-export function buildUnseenNudgeQuery(viewer) {
+export function buildUnseenNudgeQuery(coupleId, partnerId) {
   return sql`(
     SELECT json_build_object('id', id, 'sentAt', sent_at) FROM nudges
-    WHERE couple_id = ${viewer.couple.id} AND from_id = ${viewer.partner.id} AND NOT seen)`;
+    WHERE couple_id = ${coupleId} AND from_id = ${partnerId} AND NOT seen)`;
 }
 
 export async function getUnseenNudge(db, viewer) {
   const row = await db.queryRow(
-    sql`SELECT ${buildUnseenNudgeQuery(viewer)} AS nudge`,
+    sql`SELECT ${buildUnseenNudgeQuery(viewer.couple.id, viewer.partner.id)} AS nudge`,
   );
   return row.nudge;
 }

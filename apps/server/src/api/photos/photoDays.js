@@ -7,10 +7,10 @@ const POSTS_AGGREGATE = sql`
     'media', ${buildMediaQuery(sql`daily_photos.media_key`)}))`;
 
 /** A scalar subquery for the posts of `date`; NULL when there are none. */
-export function buildPostsQuery(viewer, date) {
+export function buildPostsQuery(coupleId, date) {
   return sql`(
     SELECT ${POSTS_AGGREGATE} FROM daily_photos
-    WHERE daily_photos.couple_id = ${viewer.couple.id} AND daily_photos.date = ${date})`;
+    WHERE daily_photos.couple_id = ${coupleId} AND daily_photos.date = ${date})`;
 }
 
 /** Returns `{ date, posts }` for each day that matches the SQL `condition`. */
@@ -47,7 +47,7 @@ export function presentPhotoDay(viewer, { date, posts }) {
 
 export async function getPhotoDay(db, viewer, date) {
   const { posts } = await db.queryRow(
-    sql`SELECT ${buildPostsQuery(viewer, date)} AS posts`,
+    sql`SELECT ${buildPostsQuery(viewer.couple.id, date)} AS posts`,
   );
   return presentPhotoDay(viewer, { date, posts });
 }
