@@ -30,9 +30,7 @@ function checkStructure(value, depth = 1) {
   }
 }
 
-/** Returns `input` normalized by the yup object `schema`, without unknown keys, or throws a 400. */
-export function validateInput(schema, input) {
-  checkStructure(input);
+function applySchema(schema, input) {
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
@@ -44,6 +42,12 @@ export function validateInput(schema, input) {
         : error.message;
     throw createInputError(message, error.path || undefined);
   }
+}
+
+/** Returns `input` normalized by the yup object `schema`, without unknown keys, or throws a 400. */
+export function validateInput(schema, input) {
+  checkStructure(input);
+  return applySchema(schema, input);
 }
 
 /** Buffers the request body, or throws a 413 with `message` as soon as it exceeds `maxBytes`. */
@@ -79,7 +83,7 @@ export function readBody(c, schema) {
     (key) => !Object.hasOwn(schema.fields, key),
   );
   if (unknownKey !== undefined) throw createUnknownFieldError(unknownKey);
-  return validateInput(schema, body);
+  return applySchema(schema, body);
 }
 
 export function readQuery(c, schema) {
