@@ -23,13 +23,16 @@ CREATE INDEX ON media (created_at) WHERE state = 'uploaded';
 -- Keys whose files may exist without a media row: deleted items and unfinished uploads.
 CREATE TABLE media_file_removals (
   key uuid PRIMARY KEY,
+  -- Lets a request remove its own couple's files only. NULL for an unfinished upload.
+  couple_id uuid,
   due_at timestamptz NOT NULL DEFAULT 'epoch'
 );
 CREATE INDEX ON media_file_removals (due_at, key);
+CREATE INDEX ON media_file_removals (couple_id, due_at, key);
 
 CREATE FUNCTION queue_media_file_removal() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO media_file_removals (key) VALUES (OLD.key);
+  INSERT INTO media_file_removals (key, couple_id) VALUES (OLD.key, OLD.couple_id);
   RETURN NULL;
 END $$;
 

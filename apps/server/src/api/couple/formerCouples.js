@@ -1,7 +1,6 @@
 import { DAY_MS } from "@twomorrow/rules";
 import sql from "sql-template-tag";
-import { lockMembership } from "#api/couple/membership";
-import { createUnpairedError } from "#utils/errors";
+import { lockCouple } from "#utils/coupleWrites";
 import { CLOSE_CODE_UNPAIRED, disconnectSockets } from "#utils/events";
 import { buildCouple, COUPLE_COLUMNS } from "#utils/viewer";
 
@@ -11,7 +10,7 @@ function getRetentionCutoff(now) {
   return new Date(now - RETENTION_MS);
 }
 
-/** Ends both members' access and starts the retention period. Requires the membership lock. */
+/** Ends both members' access and starts the retention period. Requires the couple's lock. */
 export async function dissolveCouple(tx, coupleId, now) {
   await tx.query(
     sql`UPDATE couples SET unpaired_at = ${now} WHERE id = ${coupleId}`,
@@ -29,9 +28,8 @@ export async function dissolveCouple(tx, coupleId, now) {
 }
 
 export async function unpairViewer(tx, viewer) {
-  const user = await lockMembership(tx, viewer.user.id);
-  if (user.coupleId !== viewer.couple.id) throw createUnpairedError();
-  await dissolveCouple(tx, user.coupleId, viewer.now);
+  const { couple, now } = await lockCouple(tx, viewer);
+  await dissolveCouple(tx, couple.id, now);
 }
 
 /** Reactivates the retained couple of both `memberIds` and returns its id, if there is one. */
@@ -83,9 +81,17 @@ export async function loadFormerCoupleViewer(
   };
 }
 
-/** Foreign keys cascade to every row of the couple. */
+/**
+ * Foreign keys cascade to every row of the couple. Each statement locks one couple, so it cannot
+ * deadlock with an account deletion; a couple that is locked is left to the next run.
+ */
 export async function purgeFormerCouples({ db, clock }) {
-  await db.query(
-    sql`DELETE FROM couples WHERE unpaired_at <= ${getRetentionCutoff(clock.now())}`,
-  );
+  const cutoff = getRetentionCutoff(clock.now());
+  let purgedCouple;
+  do {
+    purgedCouple = await db.queryRow(sql`
+      DELETE FROM couples
+      WHERE id = (SELECT id FROM couples WHERE unpaired_at <= ${cutoff} LIMIT 1 FOR UPDATE SKIP LOCKED)
+      RETURNING id`);
+  } while (purgedCouple);
 }

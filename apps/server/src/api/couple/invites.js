@@ -1,7 +1,11 @@
 import { randomInt } from "node:crypto";
 import { HOUR_MS, INVITE_CODE_LENGTH } from "@twomorrow/rules";
 import sql from "sql-template-tag";
-import { assertCanPair, lockMembership } from "#api/couple/membership";
+import {
+  assertCanPair,
+  lockMemberships,
+  reloadUser,
+} from "#api/couple/membership";
 
 const INVITE_LIFETIME_MS = 48 * HOUR_MS;
 // Leaves out the look-alikes 0/O, 1/I/L, 2/Z, 5/S, 8/B and U/V.
@@ -23,7 +27,8 @@ export async function getCurrentInvite(db, viewer) {
 
 /** Replaces the viewer's invite, so the previous code stops working. */
 export async function createInvite(tx, viewer) {
-  assertCanPair(await lockMembership(tx, viewer.user.id));
+  await lockMemberships(tx, [viewer.user.id]);
+  assertCanPair(await reloadUser(tx, viewer));
   await tx.query(sql`DELETE FROM invites WHERE user_id = ${viewer.user.id}`);
 
   const expiresAt = new Date(viewer.now.getTime() + INVITE_LIFETIME_MS);

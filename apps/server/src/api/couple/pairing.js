@@ -1,7 +1,11 @@
 import { HOUR_MS } from "@twomorrow/rules";
 import sql from "sql-template-tag";
 import { restoreFormerCouple } from "#api/couple/formerCouples";
-import { assertCanPair, lockMembership } from "#api/couple/membership";
+import {
+  assertCanPair,
+  lockMemberships,
+  reloadUser,
+} from "#api/couple/membership";
 import { computeCoupleDay } from "#utils/coupleDay";
 import { ApiError, createConflictError } from "#utils/errors";
 import { publishToUsers } from "#utils/events";
@@ -47,12 +51,22 @@ async function createCouple(tx, { memberIds, timeZones, wrappedKey, now }) {
   return couple.id;
 }
 
-async function redeemInvite(tx, viewer, { code, keyring }) {
-  const user = await lockMembership(tx, viewer.user.id);
-  const invite = await tx.queryRow(sql`
+/** Locks the memberships of the viewer and the owner of `code`, and returns the invite as it is then. */
+async function lockInvite(tx, viewer, code) {
+  const owner = await tx.queryRow(
+    sql`SELECT user_id AS id FROM invites WHERE code = ${code}`,
+  );
+  if (!owner) return undefined;
+  await lockMemberships(tx, [viewer.user.id, owner.id]);
+  return tx.queryRow(sql`
     SELECT invites.user_id, invites.used, invites.expires_at, users.tz, users.couple_id
     FROM invites JOIN users ON users.id = invites.user_id
-    WHERE invites.code = ${code}`);
+    WHERE invites.code = ${code} AND invites.user_id = ${owner.id}`);
+}
+
+async function redeemInvite(tx, viewer, { code, keyring }) {
+  const invite = await lockInvite(tx, viewer, code);
+  const user = await reloadUser(tx, viewer);
 
   // When both enter each other's code at once, the second request finds them paired.
   const isPairedWithInviter =

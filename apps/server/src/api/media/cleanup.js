@@ -1,17 +1,18 @@
 import { DAY_MS } from "@twomorrow/rules";
 import sql from "sql-template-tag";
+import { deleteExpiredRows } from "#api/couple/expiredRows";
 import { removeMediaFiles } from "#api/media/files";
 
 const UNATTACHED_RETENTION_MS = 30 * DAY_MS;
 const REMOVAL_BATCH_SIZE = 100;
 
 /** Returns the number of keys handled. A key leaves the queue only after its files are gone. */
-function removeFileBatch(services) {
+function removeFileBatch(services, condition) {
   return services.db.runTransaction(async (tx) => {
     const removals = await tx.query(sql`
       DELETE FROM media_file_removals
       WHERE key = ANY(ARRAY(
-        SELECT key FROM media_file_removals WHERE due_at <= ${services.clock.now()}
+        SELECT key FROM media_file_removals WHERE due_at <= ${services.clock.now()} AND ${condition}
         ORDER BY due_at, key LIMIT ${REMOVAL_BATCH_SIZE} FOR UPDATE))
       RETURNING key`);
     for (const { key } of removals) await removeMediaFiles(services, key);
@@ -19,30 +20,39 @@ function removeFileBatch(services) {
   });
 }
 
-export async function removeDeletedMediaFiles(services) {
+/** Removes the files of every due row of media_file_removals that satisfies the SQL `condition`. */
+async function removeQueuedFiles(services, condition) {
   let removedCount;
   do {
-    removedCount = await removeFileBatch(services);
-  } while (removedCount > 0);
+    removedCount = await removeFileBatch(services, condition);
+  } while (removedCount === REMOVAL_BATCH_SIZE);
 }
 
-/** For a removal that follows a committed write: the cleanup job retries it. */
-export function logRemovalFailure({ logger }, err) {
-  logger.warn({ err }, "media file removal failed");
+export function removeDeletedMediaFiles(services) {
+  return removeQueuedFiles(services, sql`true`);
+}
+
+/** Removes the files of deleted media after a commit. The cleanup job retries a failure. */
+export async function removeCoupleFiles(services, coupleId) {
+  try {
+    await removeQueuedFiles(services, sql`couple_id = ${coupleId}`);
+  } catch (err) {
+    services.logger.warn({ err }, "media file removal failed");
+  }
 }
 
 /** Middleware for routes that can detach media. */
 export async function removeFilesAfterWrite(c, next) {
-  const { services } = c.var;
+  const { services, viewer } = c.var;
   await next();
-  await removeFileBatch(services).catch((error) =>
-    logRemovalFailure(services, error),
-  );
+  await removeCoupleFiles(services, viewer.couple.id);
 }
 
 export async function sweepUnattachedMedia({ db, clock }) {
   const cutoff = new Date(clock.now() - UNATTACHED_RETENTION_MS);
-  await db.query(
-    sql`DELETE FROM media WHERE state = 'uploaded' AND created_at <= ${cutoff}`,
+  await deleteExpiredRows(
+    db,
+    "media",
+    sql`state = 'uploaded' AND created_at <= ${cutoff}`,
   );
 }

@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { deleteExpiredRows } from "#api/couple/expiredRows";
 import { publishMemoryChange } from "#api/memories/memories";
 import { MEMORY_RETENTION_MS } from "#api/memories/presentMemories";
 import { awardStickers } from "#api/stickers/stickers";
@@ -26,5 +27,5 @@ export async function restoreMemory(tx, viewer, id) {
 /** Foreign keys and triggers remove each memory's expenses and media. */
 export async function purgeDeletedMemories({ db, clock }) {
   const cutoff = new Date(clock.now() - MEMORY_RETENTION_MS);
-  await db.query(sql`DELETE FROM memories WHERE deleted_at <= ${cutoff}`);
+  await deleteExpiredRows(db, "memories", sql`deleted_at <= ${cutoff}`);
 }

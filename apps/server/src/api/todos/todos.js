@@ -1,5 +1,6 @@
 import { DAY_MS } from "@twomorrow/rules";
 import sql from "sql-template-tag";
+import { deleteExpiredRows } from "#api/couple/expiredRows";
 import { publishToCouple } from "#utils/events";
 import { assertCoupleMember } from "#utils/members";
 import { insertRecord, updateRecord } from "#utils/records";
@@ -56,6 +57,6 @@ export async function restoreTodo(tx, viewer, id) {
 }
 
 export async function purgeDeletedTodos({ db, clock }) {
-  await db.query(sql`
-    DELETE FROM todos WHERE deleted_at <= ${new Date(clock.now() - DELETED_RETENTION_MS)}`);
+  const cutoff = new Date(clock.now() - DELETED_RETENTION_MS);
+  await deleteExpiredRows(db, "todos", sql`deleted_at <= ${cutoff}`);
 }
