@@ -1,9 +1,8 @@
 import { unzipSync } from "fflate";
 
-/** Downloads `user`'s export. `files` maps each path in the ZIP to its bytes. */
-export async function downloadArchive(user, requestBody) {
-  const { url } = await user.post("/export", requestBody);
-  const zipBytes = new Uint8Array(await (await fetch(url)).arrayBuffer());
+/** Reads the export in the fetch `response`. `files` maps each path in the ZIP to its bytes. */
+export async function readArchive(response) {
+  const zipBytes = new Uint8Array(await response.arrayBuffer());
   const files = new Map(
     Object.entries(unzipSync(zipBytes)).map(([path, bytes]) => [
       path,
@@ -16,4 +15,9 @@ export async function downloadArchive(user, requestBody) {
     diaryHtml: files.get("diary.html").toString(),
     allText: [...files].flat().join("\n"),
   };
+}
+
+export async function downloadArchive(user, requestBody) {
+  const { url } = await user.post("/export", requestBody);
+  return readArchive(await fetch(url));
 }

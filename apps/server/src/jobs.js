@@ -1,6 +1,7 @@
 import { Logger, run as runWorker } from "graphile-worker";
 import { deleteExpiredCodes } from "#api/auth/verificationCodes";
 import { purgeFormerCouples } from "#api/couple/formerCouples";
+import { deleteExpiredDownloads } from "#api/export/downloads";
 import {
   removeDeletedMediaFiles,
   sweepUnattachedMedia,
@@ -24,6 +25,7 @@ export async function runCleanup(services) {
   await deleteExpiredCodes(services);
   await deleteExpiredRateLimits(services);
   await deleteExpiredZones(services);
+  await deleteExpiredDownloads(services);
   await sweepUnattachedMedia(services);
   await removeDeletedMediaFiles(services);
 }

@@ -1,4 +1,3 @@
-import { EventEmitter, once } from "node:events";
 import { pairUsers } from "@twomorrow/dev/server/testLogins";
 import { DAY_MS } from "@twomorrow/rules";
 import { postDailyPhoto } from "@twomorrow/test/media";
@@ -6,8 +5,13 @@ import { createMemory } from "@twomorrow/test/memories";
 import { createCouple, createUser } from "@twomorrow/test/server";
 import { setUpSuiteServer } from "@twomorrow/test/suiteServer";
 import sql from "sql-template-tag";
-import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { runCleanup } from "../src/jobs.js";
+import {
+  holdLock,
+  pauseNextCall,
+  waitForBlockedQueries,
+} from "./support/interleaving.js";
 
 const server = setUpSuiteServer();
 let alex, sam, coupleId;
@@ -16,28 +20,16 @@ beforeEach(async () => {
   ({ alex, sam, coupleId } = await createCouple(server));
 });
 
-async function waitForBlockedQueries(expectedCount) {
-  let blockedQueries;
-  do {
-    blockedQueries = await server.db.query(sql`
-      SELECT pid FROM pg_stat_activity
-      WHERE datname = current_database() AND backend_type = 'client backend'
-        AND wait_event_type = 'Lock'`);
-  } while (blockedQueries.length < expectedCount);
-}
-
 /** Blocks the deletion of `user` at its last statement. The returned function lets it finish. */
 async function startPausedDeletion(user) {
-  const client = await server.db.pool.connect();
-  onTestFinished(() => client.release(true));
-  await client.query("BEGIN");
-  await client.query(
+  const releaseLock = await holdLock(
+    server,
     sql`SELECT FROM users WHERE id = ${user.id} FOR KEY SHARE`,
   );
   const deletion = user.delete("/me");
-  await waitForBlockedQueries(1);
+  await waitForBlockedQueries(server, 1);
   return async function finishDeletion() {
-    await client.query("COMMIT");
+    await releaseLock();
     await deletion;
   };
 }
@@ -46,7 +38,7 @@ async function startPausedDeletion(user) {
 async function sendDuringDeletion(user, sendRequest) {
   const finishDeletion = await startPausedDeletion(user);
   const response = sendRequest();
-  await waitForBlockedQueries(2);
+  await waitForBlockedQueries(server, 2);
   await finishDeletion();
   return response;
 }
@@ -167,22 +159,14 @@ test.each(["/photos/2027-03-10", "/me"])(
     const otherCouple = await createCouple(server);
     await postDailyPhoto(otherCouple.alex, "2027-03-10");
     await postDailyPhoto(alex, "2027-03-10");
-    const removal = new EventEmitter();
-    vi.spyOn(server.services.mediaStore, "remove").mockImplementationOnce(
-      () => {
-        removal.emit("start");
-        return once(removal, "finish");
-      },
-    );
+    const removal = pauseNextCall(server.services.mediaStore, "remove");
     const deletion = alex.delete("/me");
-    onTestFinished(async () => {
-      removal.emit("finish");
-      await deletion;
-    });
-    await once(removal, "start");
+    await removal.paused;
 
     const { status } = await otherCouple.alex.request("DELETE", path);
 
     expect(status).toBe(200);
+    removal.resume();
+    await deletion;
   },
 );

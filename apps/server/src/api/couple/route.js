@@ -3,6 +3,7 @@ import { Hono } from "hono";
 import { unpairViewer } from "#api/couple/formerCouples";
 import { createInvite, getCurrentInvite } from "#api/couple/invites";
 import { joinCouple } from "#api/couple/pairing";
+import { requireFinishedExports } from "#api/export/downloads";
 import { requireCouple, requireSession } from "#utils/guards";
 import { readBody } from "#utils/request";
 
@@ -19,7 +20,7 @@ export const coupleRoutes = new Hono()
     const coupleId = await joinCouple(c.var.services, c.var.viewer, code);
     return c.json({ coupleId });
   })
-  .delete("/couple", requireCouple, async (c) => {
+  .delete("/couple", requireCouple, requireFinishedExports, async (c) => {
     await c.var.db.runTransaction((tx) => unpairViewer(tx, c.var.viewer));
     return c.json({});
   });

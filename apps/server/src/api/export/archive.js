@@ -1,8 +1,8 @@
 import { ZipFile } from "yazl";
-import { collectRecords } from "#api/export/collectRecords";
 import { renderDiary } from "#api/export/diary";
-import { getProfile } from "#api/me/profile";
-import { openMediaStream } from "#api/media/download";
+import { readSnapshot } from "#api/export/snapshot";
+import { createMediaStream } from "#api/media/download";
+import { getExtension } from "#api/media/formats";
 
 /** Every object within `value` that has a `mediaKey`. */
 function findMediaReferences(value) {
@@ -12,54 +12,39 @@ function findMediaReferences(value) {
 }
 
 /** Adds each referenced file to `zip`, and its path to the reference as `file`. */
-async function addMediaFiles(zip, services, viewer, records) {
+function addMediaFiles(zip, services, viewer, { records, mediaByKey }) {
   let activeStream;
   zip.outputStream.on("close", () => activeStream?.destroy());
 
   for (const reference of findMediaReferences(records)) {
-    const media = await openMediaStream(services, viewer, reference.mediaKey);
-    if (!media) continue;
-    reference.file = `media/${reference.mediaKey}.${media.extension}`;
+    const media = mediaByKey.get(reference.mediaKey);
+    reference.file = `media/${media.key}.${getExtension(media.mimeType)}`;
     zip.addReadStreamLazy(
       reference.file,
       { compress: false },
       (provideStream) => {
+        activeStream = createMediaStream(services, viewer, media);
         // yazl leaves a source's errors uncaught.
-        activeStream = media.stream.on("error", (error) =>
-          zip.outputStream.destroy(error),
-        );
+        activeStream.on("error", (error) => zip.outputStream.destroy(error));
         provideStream(null, activeStream);
       },
     );
   }
 }
 
-async function exportProfile(db, viewer) {
-  const { id, email, name, birthDate, tz, avatar, couple } = await getProfile(
-    db,
-    viewer,
-  );
-  const { meetAt, bestStreak } = viewer.couple;
-  return {
-    profile: { id, email, name, birthDate, tz, avatar },
-    couple: couple && { ...couple, meetAt, bestStreak },
-  };
-}
-
-/** A ZIP of media/, data.json and diary.html. Media is read only as fast as the client downloads. */
-export async function createArchiveStream(services, viewer, { ownOnly }) {
-  const records = {
-    exportedAt: viewer.now,
-    ...(await exportProfile(services.db, viewer)),
-    ...(await collectRecords(services.db, viewer, { ownOnly })),
-  };
+/** Yields a ZIP of media/, data.json and diary.html. Media is read only as fast as the client downloads. */
+export async function* streamArchive(services, viewer, { ownOnly }) {
+  const { records, mediaByKey } = await readSnapshot(services.db, viewer, {
+    ownOnly,
+  });
   const zip = new ZipFile();
-  zip.outputStream.on("error", (err) =>
-    services.logger.warn({ err }, "export stream aborted"),
-  );
-  await addMediaFiles(zip, services, viewer, records);
-  zip.addBuffer(Buffer.from(JSON.stringify(records, null, 2)), "data.json");
-  zip.addBuffer(Buffer.from(renderDiary(records)), "diary.html");
-  zip.end();
-  return zip.outputStream;
+  try {
+    addMediaFiles(zip, services, viewer, { records, mediaByKey });
+    zip.addBuffer(Buffer.from(JSON.stringify(records, null, 2)), "data.json");
+    zip.addBuffer(Buffer.from(renderDiary(records)), "diary.html");
+    zip.end();
+    yield* zip.outputStream;
+  } finally {
+    zip.outputStream.destroy();
+  }
 }

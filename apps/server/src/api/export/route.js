@@ -1,9 +1,10 @@
-import { Readable } from "node:stream";
 import { createIdField, MINUTE_MS } from "@twomorrow/rules";
 import { Hono } from "hono";
 import * as yup from "yup";
 import { loadFormerCoupleViewer } from "#api/couple/formerCouples";
-import { createArchiveStream } from "#api/export/archive";
+import { streamArchive } from "#api/export/archive";
+import { trackDownload } from "#api/export/downloads";
+import { createResponseStream } from "#api/media/responseStream";
 import { createNotFoundError, createUnpairedError } from "#utils/errors";
 import { requireSession, requireSignedUrl } from "#utils/guards";
 import { readBody } from "#utils/request";
@@ -39,12 +40,15 @@ export const exportRoutes = new Hono()
     // A link that was made before an unpairing stops working with it.
     if (scope !== c.req.param("scope")) throw createNotFoundError();
 
-    const archive = await createArchiveStream(c.var.services, viewer, {
+    const { services } = c.var;
+    const archive = streamArchive(services, viewer, {
       ownOnly: scope === "own",
     });
     const fileName = `twomorrow-${getLocalDate(viewer.now, viewer.user.tz)}.zip`;
-    // By default the web stream would queue 16,384 chunks for a slow client.
-    const body = Readable.toWeb(archive, { strategy: { highWaterMark: 1 } });
+    const body = createResponseStream(
+      c,
+      trackDownload(services, viewer, archive),
+    );
     return c.body(body, 200, {
       "Content-Type": "application/zip",
       "Content-Disposition": `attachment; filename="${fileName}"`,

@@ -7,7 +7,7 @@ import {
 } from "#api/couple/membership";
 import { buildEmailChangeKey } from "#api/me/emailChange";
 import { eraseFromSharedRecords } from "#api/me/sharedRecordErasure";
-import { removeCoupleFiles } from "#api/media/cleanup";
+import { removeDeletedAccountFiles } from "#api/media/cleanup";
 import { CLOSE_CODE_SESSION_ENDED, disconnectSockets } from "#utils/events";
 
 /** Returns the ids of the couples that the viewer was a member of. */
@@ -38,5 +38,5 @@ export async function deleteAccount(services, viewer) {
   const coupleIds = await services.db.runTransaction((tx) =>
     deleteAccountRows(tx, viewer),
   );
-  for (const coupleId of coupleIds) await removeCoupleFiles(services, coupleId);
+  await removeDeletedAccountFiles(services, coupleIds);
 }

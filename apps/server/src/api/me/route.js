@@ -4,6 +4,7 @@ import {
   signInCodeSchema,
 } from "@twomorrow/rules";
 import { Hono } from "hono";
+import { requireFinishedExports } from "#api/export/downloads";
 import { deleteAccount } from "#api/me/accountDeletion";
 import { confirmEmailChange, sendEmailChangeCode } from "#api/me/emailChange";
 import { getProfile, updateProfile } from "#api/me/profile";
@@ -20,7 +21,7 @@ export const meRoutes = new Hono()
     await db.runTransaction((tx) => updateProfile(tx, viewer, changes));
     return c.json(await getProfile(db, viewer));
   })
-  .delete("/me", requireSession, async (c) => {
+  .delete("/me", requireSession, requireFinishedExports, async (c) => {
     await deleteAccount(c.var.services, c.var.viewer);
     return c.json({});
   })

@@ -6,6 +6,14 @@ import { removeMediaFiles } from "#api/media/files";
 const UNATTACHED_RETENTION_MS = 30 * DAY_MS;
 const REMOVAL_BATCH_SIZE = 100;
 
+/** A running export still reads the files of media that was deleted after it began. */
+function buildNoRunningExportCondition({ clock }) {
+  return sql`NOT EXISTS (
+    SELECT FROM export_downloads
+    WHERE export_downloads.couple_id = media_file_removals.couple_id
+      AND lease_expires_at > ${clock.now()})`;
+}
+
 /** Returns the number of keys handled. A key leaves the queue only after its files are gone. */
 function removeFileBatch(services, condition) {
   return services.db.runTransaction(async (tx) => {
@@ -28,24 +36,32 @@ async function removeQueuedFiles(services, condition) {
   } while (removedCount === REMOVAL_BATCH_SIZE);
 }
 
-export function removeDeletedMediaFiles(services) {
-  return removeQueuedFiles(services, sql`true`);
-}
-
-/** Removes the files of deleted media after a commit. The cleanup job retries a failure. */
-export async function removeCoupleFiles(services, coupleId) {
+/** For a removal that follows a committed write: the cleanup job retries a failure. */
+async function tryRemoveQueuedFiles(services, condition) {
   try {
-    await removeQueuedFiles(services, sql`couple_id = ${coupleId}`);
+    await removeQueuedFiles(services, condition);
   } catch (err) {
     services.logger.warn({ err }, "media file removal failed");
   }
+}
+
+export function removeDeletedMediaFiles(services) {
+  return removeQueuedFiles(services, buildNoRunningExportCondition(services));
+}
+
+/** Erasure is immediate, so this does not wait for the partner's export. */
+export function removeDeletedAccountFiles(services, coupleIds) {
+  return tryRemoveQueuedFiles(services, sql`couple_id = ANY(${coupleIds})`);
 }
 
 /** Middleware for routes that can detach media. */
 export async function removeFilesAfterWrite(c, next) {
   const { services, viewer } = c.var;
   await next();
-  await removeCoupleFiles(services, viewer.couple.id);
+  await tryRemoveQueuedFiles(
+    services,
+    sql`couple_id = ${viewer.couple.id} AND ${buildNoRunningExportCondition(services)}`,
+  );
 }
 
 export async function sweepUnattachedMedia({ db, clock }) {

@@ -1,13 +1,13 @@
 import { Readable } from "node:stream";
 import sql from "sql-template-tag";
 import { getMediaFiles } from "#api/media/files";
-import { getExtension } from "#api/media/formats";
 import { createNotFoundError } from "#utils/errors";
 
-function findUnlockedMedia(db, viewer, key) {
-  return db.queryRow(sql`
-    SELECT kind, mime_type FROM media
-    WHERE key = ${key} AND couple_id = ${viewer.couple?.id} AND state <> 'locked'`);
+/** The couple's items that may be served and that satisfy the SQL `condition`. */
+export function listUnlockedMedia(db, viewer, condition = sql`true`) {
+  return db.query(sql`
+    SELECT key, kind, mime_type FROM media
+    WHERE couple_id = ${viewer.couple?.id} AND state <> 'locked' AND ${condition}`);
 }
 
 function getFullSizeRole({ kind }) {
@@ -16,24 +16,22 @@ function getFullSizeRole({ kind }) {
 
 /** Opens the file behind a signed URL, provided that the viewer is still in the item's couple. */
 export async function openMediaFile(services, viewer, { key, isThumbnail }) {
-  const media = await findUnlockedMedia(services.db, viewer, key);
+  const [media] = await listUnlockedMedia(
+    services.db,
+    viewer,
+    sql`key = ${key}`,
+  );
   if (!media) throw createNotFoundError();
   const role = isThumbnail ? "thumbnail" : getFullSizeRole(media);
   const file = await getMediaFiles(services, viewer, key).open(role);
   return { ...file, mimeType: isThumbnail ? "image/jpeg" : media.mimeType };
 }
 
-/** Returns `{ extension, stream }`, or null for a deleted or locked item. The stream opens on first read. */
-export async function openMediaStream(services, viewer, key) {
-  const media = await findUnlockedMedia(services.db, viewer, key);
-  if (!media) return null;
-
+/** The plain bytes of `media`, a row from `listUnlockedMedia`. The file opens on first read. */
+export function createMediaStream(services, viewer, media) {
   async function* streamBytes() {
-    const files = getMediaFiles(services, viewer, key);
+    const files = getMediaFiles(services, viewer, media.key);
     yield* (await files.open(getFullSizeRole(media))).streamBytes();
   }
-  return {
-    extension: getExtension(media.mimeType),
-    stream: Readable.from(streamBytes(), { objectMode: false }),
-  };
+  return Readable.from(streamBytes(), { objectMode: false });
 }

@@ -1,4 +1,5 @@
 import parseRange from "range-parser";
+import { createResponseStream } from "#api/media/responseStream";
 import { ApiError } from "#utils/errors";
 
 const UNSATISFIABLE_RANGE = -1;
@@ -20,7 +21,7 @@ function readRange(c, size) {
 export function respondWithFile(c, file) {
   const range = readRange(c, file.size);
   const { start, end } = range ?? { start: 0, end: file.size - 1 };
-  const body = ReadableStream.from(file.streamBytes(start, end + 1));
+  const body = createResponseStream(c, file.streamBytes(start, end + 1));
   return c.body(body, range ? 206 : 200, {
     "Accept-Ranges": "bytes",
     "Cache-Control": CACHE_CONTROL,
