@@ -103,6 +103,28 @@ test.each([
     ["03-12T00:00 03-12T00:00"],
   ],
   [
+    ['DTSTART;TZID="(UTC-05:00) Eastern Time (US & Canada)":20270315T090000'],
+    ["03-15T13:00 03-15T13:00"],
+  ],
+  [
+    ['DTSTART;TZID="(UTC-04:00) Atlantic Time (Canada)":20270315T090000'],
+    ["03-15T12:00 03-15T12:00"],
+  ],
+  [
+    ['DTSTART;TZID="(UTC-07:00) Arizona":20270315T090000'],
+    ["03-15T16:00 03-15T16:00"],
+  ],
+  [
+    [
+      'DTSTART;TZID="(UTC+05:30) Chennai, Kolkata, Mumbai, New Delhi":20270315T090000',
+    ],
+    ["03-15T03:30 03-15T03:30"],
+  ],
+  [
+    ["DTSTART;TZID=/mozilla.org/20050126_1/Pacific/Auckland:20270312T090000"],
+    ["03-11T20:00 03-11T20:00"],
+  ],
+  [
     ["DTSTART;TZID=/mozilla.org/20050126_1/America/New_York:20270312T090000"],
     ["03-12T14:00 03-12T14:00"],
   ],
@@ -135,6 +157,14 @@ test.each([
   [
     ["DTSTART:20270329T090000Z", "RRULE:FREQ=WEEKLY;BYHOUR=9;BYMINUTE=0;"],
     ["03-29T09:00 03-29T09:00"],
+  ],
+  [
+    ["DTSTART;VALUE=DATE:20270312", "RRULE:", "RDATE:", "EXDATE;VALUE=DATE:"],
+    ["03-12 03-12"],
+  ],
+  [
+    ["DTSTART;VALUE=DATE:20270322", "RRULE:FREQ=WEEKLY", "RRULE:FREQ=WEEKLY"],
+    ["03-22 03-22", "03-29 03-29"],
   ],
   [["DTSTART;VALUE=DATE:20240229", "RRULE:FREQ=YEARLY"], []],
 ])("%j comes in as %j", async (lines, expectedTimes) => {

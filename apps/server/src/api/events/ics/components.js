@@ -39,6 +39,9 @@ export function getComponentName(source) {
 export function parseComponent(source) {
   const endLine = new RegExp(`(?<=^END:${getComponentName(source)})$`, "im");
   const [text] = source.split(endLine, 1);
-  // ical.js reads a rule's trailing semicolon as one more part.
-  return new ICAL.Component(ICAL.parse(text.replace(/^(RRULE:.*);$/gim, "$1")));
+  // ical.js reads a rule's trailing semicolon as one more part, and an empty value as one item.
+  const normalizedText = text
+    .replace(/^(RRULE:.*);$/gim, "$1")
+    .replace(/^(RRULE|RDATE|EXDATE)(;.*)?:\n/gim, "");
+  return new ICAL.Component(ICAL.parse(normalizedText));
 }

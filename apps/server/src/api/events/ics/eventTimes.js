@@ -80,12 +80,17 @@ function readEnd(component, start, zones) {
 }
 
 function readRule(component) {
-  const rules = component.getAllProperties("rrule");
-  if (rules.length > 1 || component.hasProperty("exrule")) {
+  // Some programs write the same RRULE twice.
+  const rules = new Set(
+    component
+      .getAllProperties("rrule")
+      .map((property) => normalizeRule(property.toICALString())),
+  );
+  if (rules.size > 1 || component.hasProperty("exrule")) {
     throw createInputError(UNSUPPORTED_RULE_MESSAGE);
   }
-  if (rules.length === 0) return null;
-  const rrule = normalizeRule(rules[0].toICALString());
+  const [rrule] = rules;
+  if (!rrule) return null;
   const message = getRuleError(rrule);
   if (message) throw createInputError(message);
   return rrule;

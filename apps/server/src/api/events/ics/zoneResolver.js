@@ -9,6 +9,8 @@ const IANA_ZONES = Intl.supportedValuesOf("timeZone");
 const ZONES_BY_CITY = new Map(
   IANA_ZONES.map((zone) => [zone.split("/").at(-1), zone]),
 );
+// IANA_ZONES leaves out aliases such as US/Eastern, Canada/Atlantic and Asia/Kolkata.
+const ALIAS_AREAS = ["US", "Canada", "Asia"];
 // Intl accepts these, but reads BST as Bangladesh and EST as a zone without summer time.
 const AMBIGUOUS_ABBREVIATION = /^[A-Z]ST$/i;
 
@@ -25,6 +27,17 @@ function findZoneByCity(name) {
     .split(/[/,)]/)
     .map((city) => ZONES_BY_CITY.get(city.trim().replaceAll(" ", "_")))
     .find(Boolean);
+}
+
+/** Reads Outlook's names that hold no city of IANA_ZONES, such as "(UTC-05:00) Eastern Time (US & Canada)". */
+function findZoneByAlias(name) {
+  return name
+    .replace(/ Time \((US (&|and) )?Canada\)/, "")
+    .split(/[,)]/)
+    .flatMap((location) =>
+      ALIAS_AREAS.map((area) => `${area}/${location.trim()}`),
+    )
+    .find(IANAZone.isValidZone);
 }
 
 /** Finds the first of `candidates` that agrees with a VTIMEZONE at every noon of `year`. */
@@ -57,11 +70,11 @@ export function createZoneResolver(definitionSources, { importerZone, year }) {
   const resolvedZones = new Map();
 
   function findCustomZone(name) {
-    const cityZone = findZoneByCity(name);
-    if (!definitions.has(name)) return cityZone;
-    const candidates = [cityZone ?? importerZone, ...IANA_ZONES];
+    const namedZone = findZoneByCity(name) ?? findZoneByAlias(name);
+    if (!definitions.has(name)) return namedZone;
+    const candidates = [namedZone ?? importerZone, ...IANA_ZONES];
     return (
-      findZoneByOffsets(definitions.get(name), year, candidates) ?? cityZone
+      findZoneByOffsets(definitions.get(name), year, candidates) ?? namedZone
     );
   }
 
