@@ -164,3 +164,20 @@ test("another idea for a free evening goes on the calendar in one tap", async ({
   await phone.openTab("Calendar");
   await expect(getButton(page, `${secondIdea.title}, 20:00`)).toBeVisible();
 });
+
+test("an idea for partners apart shows both clocks", async ({
+  couple,
+  openPhone,
+}) => {
+  await couple.sam.patch("/me", { tz: "Pacific/Auckland" });
+  const phone = await openPhone(couple.alex);
+  const { page } = phone;
+
+  await phone.openTab("Us");
+  await phone.openTab("Ideas");
+
+  // Wednesday evening in Rome is Thursday morning in Auckland.
+  await expect(page.getByText(/for you$/).first()).toHaveText(/^20:00–/);
+  await expect(page.getByText(/for Sam$/).first()).toHaveText(/^Thu 08:00–/);
+  await checkScreen(page, "ideas-apart");
+});

@@ -120,6 +120,16 @@ test("gaps lie where both partners are awake", async () => {
   expect(await listGapHours()).toEqual(["14:00-23:00"]);
 });
 
+test("a gap has the partner’s UTC offset on its own date", async () => {
+  await sam.patch("/me", { tz: "America/New_York" });
+
+  const { gaps } = await alex.get("/ideas");
+
+  // New York’s clocks go forward on 14 March, the fifth day.
+  expect(gaps[3].partnerUtcOffsetMinutes).toBe(-300);
+  expect(gaps[4].partnerUtcOffsetMinutes).toBe(-240);
+});
+
 test.each([
   ["Europe/Rome", false],
   ["America/New_York", true],

@@ -41,6 +41,10 @@ export function formatShortMonthName(value) {
   return formatValue(value, "MMM");
 }
 
+export function formatShortWeekday(value) {
+  return formatValue(value, "EEE");
+}
+
 export function formatTime(instant) {
   return formatValue(instant, "HH:mm");
 }

@@ -17,11 +17,3 @@ export function formatCountdown(meetAt, now) {
   if (!meetAt || new Date(meetAt) <= now) return null;
   return `${formatRemainingTime(new Date(meetAt), now)} until you meet`;
 }
-
-/** The HH:mm that a clock at `utcOffsetMinutes` shows at `instant`. */
-export function formatTimeAtOffset(instant, utcOffsetMinutes) {
-  const shiftedInstant = new Date(
-    instant.getTime() + utcOffsetMinutes * MINUTE_MS,
-  );
-  return shiftedInstant.toISOString().slice(11, 16);
-}

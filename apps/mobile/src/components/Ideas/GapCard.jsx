@@ -1,11 +1,10 @@
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import Clock from "lucide-react-native/icons/clock";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import { useState } from "react";
 import { View } from "react-native";
+import { IdeaTimes } from "#components/Ideas/IdeaTimes";
 import { Button } from "#components/ui/Button";
 import { Card } from "#components/ui/Card";
-import { Chip } from "#components/ui/Chip";
 import { Reveal } from "#components/ui/Reveal";
 import { Section } from "#components/ui/Section";
 import { Text } from "#components/ui/Text";
@@ -41,7 +40,10 @@ export function GapCard({ gap, today, onPlan }) {
             {idea.title}
           </Text>
           <Text>{idea.text}</Text>
-          <Chip icon={Clock} label={formatTimeRange(idea)} />
+          <IdeaTimes
+            idea={idea}
+            partnerUtcOffsetMinutes={gap.partnerUtcOffsetMinutes}
+          />
         </Reveal>
       </View>
       <View style={tw("flex-row flex-wrap gap-2")}>

@@ -16,8 +16,7 @@ const TOGETHER_TEXTS = {
   emptyMessage: "Ideas appear when you’re both free for two hours or more.",
 };
 const APART_TEXTS = {
-  intro:
-    "You’re apart, but both awake and free at these times, shown on your clock.",
+  intro: "You’re apart, but both awake and free at these times.",
   emptyTitle: "Your days just miss each other",
   emptyMessage:
     "Ideas appear when you’re both awake and free for two hours or more.",

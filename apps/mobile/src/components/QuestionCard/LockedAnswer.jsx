@@ -8,7 +8,7 @@ import { useCouple } from "#hooks/useCouple";
 import { useIsOnline } from "#hooks/useIsOnline";
 import { useNow } from "#hooks/useNow";
 import { useTw } from "#hooks/useTw";
-import { formatTimeAtOffset } from "#utils/todayText";
+import { formatTimeAtOffset } from "#utils/partnerTime";
 
 function describeLock({ myAnswer, partnerAnswered }, partnerName) {
   if (partnerAnswered) {

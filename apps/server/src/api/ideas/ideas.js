@@ -5,7 +5,7 @@ import { getCanonicalZone } from "#api/events/wallTimes";
 import { findFreeGaps, getTimestampAtHour } from "#api/ideas/gaps";
 import { getAvoidedTopics } from "#api/preferences/avoidedTopics";
 import { readContentFile } from "#utils/content";
-import { getLocalDate } from "#utils/timeZones";
+import { getLocalDate, getUtcOffsetMinutes } from "#utils/timeZones";
 
 const IDEAS = readContentFile("ideas.json");
 const DAY_COUNT = 14;
@@ -97,9 +97,11 @@ export async function listIdeas(db, viewer) {
   const gaps = findFreeGaps(viewer, range, busyIntervals).map((gap) => {
     const selection = selectGapIdeas(ideas, gap, user.tz, shownIdeas);
     shownIdeas.add(selection[0].idea);
+    const start = new Date(gap.start);
     return {
-      start: new Date(gap.start),
+      start,
       end: new Date(gap.end),
+      partnerUtcOffsetMinutes: getUtcOffsetMinutes(start, partner.tz),
       ideas: selection.map(presentIdea),
     };
   });
