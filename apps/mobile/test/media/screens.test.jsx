@@ -7,6 +7,9 @@ import { CapsulesCard } from "#components/Capsules/CapsulesCard";
 import { DailyPhotoSection } from "#components/DailyPhoto/DailyPhotoSection";
 import { Button } from "#components/ui/Button";
 import { useOutbox } from "#hooks/useOutbox";
+import { buildReplyWrite } from "#utils/dayWrites";
+import { buildAddAttachmentWrite } from "#utils/memories/writes";
+import { buildTodoDeletion } from "#utils/todoWrites";
 import { createErrorResponse } from "../support/apiStub";
 import { setAppState } from "../support/appState";
 import { NOW, PARTNER } from "../support/fixtures";
@@ -192,22 +195,48 @@ describe("the list of unsent writes", () => {
     });
   });
 
-  test("lets refused text be copied", async () => {
-    await renderWithApp(
-      <Queue writes={[{ label: "Answer", text: "The ferry home" }]} />,
-      {
-        routes: {
-          "POST /items": createErrorResponse(409, {
-            error: "locked",
-            message: "Too late.",
-          }),
-        },
-      },
+  describe("with a refused write", () => {
+    const photoWrite = buildAddAttachmentWrite(
+      { id: "lake", title: "The lake" },
+      { id: "photo", file: { kind: "photo", name: "photo.jpg" } },
     );
-    await pressButton("Enqueue");
 
-    await pressButton("Copy text");
+    async function renderRefusedWrite(write) {
+      const refusal = createErrorResponse(409, { message: "Too late." });
+      const { services } = await renderWithApp(<Queue writes={[write]} />, {
+        routes: { [`${write.method} ${write.url}`]: refusal },
+      });
+      services.files.upload.mockResolvedValue({
+        status: 200,
+        body: JSON.stringify({ mediaKey: "key" }),
+      });
+      await pressButton("Enqueue");
+      await screen.findByText("Too late.");
+    }
 
-    expect(setStringAsync).toHaveBeenCalledWith("The ferry home");
+    test("lets its text be copied", async () => {
+      await renderRefusedWrite(
+        buildReplyWrite({ id: "day" }, "The ferry home"),
+      );
+
+      await pressButton("Copy text");
+
+      expect(setStringAsync).toHaveBeenCalledWith("The ferry home");
+    });
+
+    test.each([
+      ["a photo", photoWrite],
+      ["a deletion", buildTodoDeletion({ id: "todo", text: "Buy milk" })],
+    ])("offers nothing to copy for %s", async (_name, write) => {
+      await renderRefusedWrite(write);
+
+      expect(screen.queryByText("Copy text")).toBeNull();
+    });
+
+    test("names the memory that a photo is for", async () => {
+      await renderRefusedWrite(photoWrite);
+
+      expect(screen.getByText("Photo for “The lake”")).toBeOnTheScreen();
+    });
   });
 });

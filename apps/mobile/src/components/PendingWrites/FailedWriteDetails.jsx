@@ -10,9 +10,13 @@ import { useOutbox } from "#hooks/useOutbox";
 import { useTw } from "#hooks/useTw";
 import { showToast } from "#utils/toasts";
 
-export function FailedWriteDetails({ write: { id, error, text, file } }) {
+export function FailedWriteDetails({
+  write: { id, error, text, file, method },
+}) {
   const tw = useTw();
   const outbox = useOutbox();
+  // The text of a deletion only names its record.
+  const canCopyText = Boolean(text) && method !== "DELETE";
 
   async function copyText() {
     await setStringAsync(text);
@@ -29,7 +33,7 @@ export function FailedWriteDetails({ write: { id, error, text, file } }) {
       )}
       {file?.kind === "audio" && <VoicePlayer media={file} />}
       <View style={tw("flex-row gap-2")}>
-        {Boolean(text) && (
+        {canCopyText && (
           <Button
             label="Copy text"
             variant="soft"

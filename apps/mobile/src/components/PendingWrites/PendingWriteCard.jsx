@@ -61,6 +61,7 @@ export function PendingWriteCard({ write }) {
     <Card>
       <ListRow
         title={label}
+        titleLineCount={2}
         subtitle={describeStatus(write, isOnline)}
         leading={<WritePreview write={write} />}
         trailing={

@@ -6,8 +6,7 @@ export const MEMORY_WRITE_KIND = "memory";
 function buildWrite(memory, action, { path = "", meta, ...write }) {
   return {
     kind: MEMORY_WRITE_KIND,
-    label: "Memory",
-    text: memory.title,
+    label: `Change to “${memory.title}”`,
     resources: ["memories"],
     recordKey: memory.id,
     url: `/memories/${memory.id}${path}`,
@@ -18,6 +17,7 @@ function buildWrite(memory, action, { path = "", meta, ...write }) {
 
 function buildFieldsWrite(memory, action, { body, ...write }) {
   return buildWrite(memory, action, {
+    label: "Memory",
     text: [memory.title, body.text].filter(Boolean).join("\n"),
     linksTo: body.tripId,
     body,
@@ -41,7 +41,7 @@ export function buildUpdateWrite(memory, changes) {
 // Both carry the memory, because they move it into a list that has not loaded it.
 export function buildDeleteWrite(memory) {
   return buildWrite(memory, "delete", {
-    label: "Deleting a memory",
+    label: `Deleting “${memory.title}”`,
     method: "DELETE",
     meta: { memory },
   });
@@ -49,7 +49,7 @@ export function buildDeleteWrite(memory) {
 
 export function buildRestoreWrite(memory) {
   return buildWrite(memory, "restore", {
-    label: "Restoring a memory",
+    label: `Restoring “${memory.title}”`,
     method: "POST",
     path: "/restore",
     meta: { memory },
@@ -67,7 +67,7 @@ export function buildDiscardTextWrite(memory, id) {
 /** An upload has its own `recordKey`, so that it never delays the memory's other writes. */
 export function buildAddAttachmentWrite(memory, { id, file }) {
   return buildWrite(memory, "addAttachment", {
-    label: file.kind === "video" ? "Video for a memory" : "Photo for a memory",
+    label: `${file.kind === "video" ? "Video" : "Photo"} for “${memory.title}”`,
     recordKey: id,
     waitsFor: memory.id,
     method: "POST",
@@ -88,7 +88,7 @@ export function buildRemoveAttachmentWrite(memory, id) {
 /** A null `file` removes the voice note. */
 export function buildVoiceWrite(memory, file) {
   return buildWrite(memory, "setVoice", {
-    label: "Voice note for a memory",
+    label: `Voice note for “${memory.title}”`,
     recordKey: `${memory.id}:voice`,
     waitsFor: memory.id,
     method: "PATCH",
