@@ -7,6 +7,7 @@ import {
   test,
 } from "@twomorrow/test/journey";
 import { expectServerImage } from "@twomorrow/test/mediaSteps";
+import { startMemory } from "@twomorrow/test/memoryScreens";
 
 const NOTE = "The morning we missed the ferry on purpose.";
 
@@ -55,6 +56,31 @@ test("acceptance 7: a capsule stays hidden until both have tapped", async ({
     await expectServerImage(phone.page.getByLabel("The capsule’s photo"));
   }
   await checkScreen(alex.page, "capsule-opened");
+});
+
+test("a capsule’s opening is celebrated only after the editor is left", async ({
+  server,
+  couple,
+  openPhone,
+}) => {
+  const { id } = await couple.sam.post("/capsules", {
+    type: "text",
+    body: NOTE,
+    openOn: "2027-03-11",
+  });
+  server.clock.advanceBy(DAY_MS);
+  await couple.alex.post(`/capsules/${id}/taps`);
+  const alex = await openPhone(couple.alex);
+  await startMemory(alex, "The lake");
+  await alex.page.getByRole("textbox", { name: "Title" }).blur();
+  const celebration = alex.page.getByText("You opened it together");
+
+  await couple.sam.post(`/capsules/${id}/taps`);
+  await alex.waitUntilStored('"state":"opened"');
+  await expect(celebration).toBeHidden();
+
+  await pressButton(alex.page, "Back");
+  await expect(celebration).toBeVisible();
 });
 
 test("a recorded voice note is sealed, and plays on its day", async ({

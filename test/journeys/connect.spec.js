@@ -3,6 +3,7 @@ import { DAY_MS } from "@twomorrow/rules";
 import {
   checkScreen,
   expect,
+  getButton,
   pressButton,
   test,
 } from "@twomorrow/test/journey";
@@ -122,7 +123,7 @@ test("the quiz history shows the change per trait after a retake", async ({
   await checkScreen(alex.page, "quiz-history");
 });
 
-test("a seventh day is celebrated once and kept in the album", async ({
+test("a seventh day shows both answers, then its sticker goes into the album", async ({
   server,
   couple,
   openPhone,
@@ -134,18 +135,23 @@ test("a seventh day is celebrated once and kept in the album", async ({
   const alex = await openPhone(couple.alex);
 
   await answerToday(couple.alex, couple.sam);
+  const stickerCard = getButton(alex.page, "A new sticker");
+  await expect(stickerCard).toBeVisible();
+  await expect(getButton(alex.page, "React")).toBeVisible();
+  await checkScreen(alex.page, "today-new-sticker");
+  await stickerCard.click();
   await expect(
     alex.page.getByRole("heading", { name: "First spark" }),
   ).toBeVisible();
   await checkScreen(alex.page, "sticker-celebration");
   await pressButton(alex.page, "Lovely");
-  await alex.restart();
+  await expect(stickerCard).toBeHidden();
 
   await openFromConnect(alex, "Extras");
   await expect(alex.page.getByLabel("First spark, 16 March")).toBeVisible();
   await expect(alex.page.getByText("23 more days in a row")).toBeVisible();
-  await expect(alex.page.getByRole("button", { name: "Lovely" })).toHaveCount(
-    0,
-  );
+  await expect
+    .poll(async () => (await alex.api.get("/stickers")).stickers[0].seen)
+    .toBe(true);
   await checkScreen(alex.page, "extras");
 });

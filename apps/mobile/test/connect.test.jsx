@@ -1,8 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { STICKERS } from "@twomorrow/rules";
+import { fireEvent, screen } from "@testing-library/react-native";
 import ConnectScreen from "#app/connect/ConnectScreen";
 import { CapsulesCard } from "#components/Capsules/CapsulesCard";
-import { StickerCelebration } from "#components/Stickers/StickerCelebration";
 import { NO_RESPONSE, createErrorResponse } from "./support/apiStub";
 import { renderWithApp } from "./support/render";
 
@@ -49,29 +47,6 @@ describe("a round", () => {
       await screen.findByText("…been chased by a goose."),
     ).toBeOnTheScreen();
   });
-});
-
-test("unseen stickers are celebrated in turn, even with no reply from the server", async () => {
-  const stickers = STICKERS.map(({ code }) => ({
-    code,
-    earnedOn: "2027-01-15",
-    seen: code === "streak_7",
-  }));
-  await renderWithApp(<StickerCelebration />, {
-    routes: {
-      "GET /stickers": { stickers },
-      ...Object.fromEntries(
-        stickers.map(({ code }) => [`PUT /stickers/${code}/seen`, NO_RESPONSE]),
-      ),
-    },
-  });
-
-  for (const name of ["Full moon", "Golden hour", "Up and away", "Keepsakes"]) {
-    await screen.findByRole("heading", { name });
-    fireEvent.press(screen.getByRole("button", { name: "Lovely" }));
-  }
-
-  await waitFor(() => expect(screen.queryByRole("heading")).toBeNull());
 });
 
 test("capsules that failed to load are not shown as an empty list", async () => {

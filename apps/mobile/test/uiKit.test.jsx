@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 import { DateField } from "#components/ui/DateField";
-import { Celebration } from "#components/ui/Celebration";
 import { QueryBoundary } from "#components/ui/QueryBoundary";
 import { Sheet } from "#components/ui/Sheet";
 import { Text } from "#components/ui/Text";
@@ -137,17 +136,6 @@ describe("confirmAction", () => {
     await expect(result).resolves.toBe(false);
     expect(onClose).not.toHaveBeenCalled();
   });
-});
-
-test("a celebration waits while a sheet is open", async () => {
-  await renderWithApp(
-    <>
-      <Sheet visible title="Edit" onClose={jest.fn()} />
-      <Celebration visible title="Seven days" />
-    </>,
-  );
-
-  expect(screen.queryByText("Seven days")).toBeNull();
 });
 
 test("Undo on a toast calls its handler", async () => {

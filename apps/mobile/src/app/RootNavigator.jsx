@@ -1,5 +1,9 @@
-import { NavigationContainer } from "@react-navigation/native";
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
 import LaunchScreen from "#app/LaunchScreen";
 import OnboardingScreen from "#app/onboarding/OnboardingScreen";
 import PairingScreen from "#app/pairing/PairingScreen";
@@ -7,7 +11,7 @@ import { TabNavigator } from "#app/TabNavigator";
 import { DeviceSync } from "#components/App/DeviceSync";
 import { CapsuleCelebration } from "#components/Capsules/CapsuleCelebration";
 import { NudgeOverlay } from "#components/Nudge/NudgeOverlay";
-import { StickerCelebration } from "#components/Stickers/StickerCelebration";
+import { RouteStickerCelebration } from "#components/Stickers/RouteStickerCelebration";
 import { useMeQuery } from "#hooks/useMe";
 import { useNavigationTheme } from "#hooks/useNavigationTheme";
 import { pairedScreens, unpairedScreens } from "./screens";
@@ -28,14 +32,23 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const meQuery = useMeQuery();
   const me = meQuery.data;
+  const navigationRef = useNavigationContainerRef();
+  const [routeName, setRouteName] = useState();
+
+  function updateRouteName() {
+    setRouteName(navigationRef.getCurrentRoute()?.name);
+  }
 
   if (meQuery.isEnabled && !me) return <LaunchScreen meQuery={meQuery} />;
   return (
     // The key resets the history, since some screens exist both paired and unpaired.
     <NavigationContainer
       key={me?.coupleId ?? "unpaired"}
+      ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
+      onReady={updateRouteName}
+      onStateChange={updateRouteName}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {listScreens(me).map((screen) => (
@@ -46,8 +59,8 @@ export function RootNavigator() {
       {me?.couple && (
         <>
           <NudgeOverlay />
-          <CapsuleCelebration />
-          <StickerCelebration />
+          <CapsuleCelebration routeName={routeName} />
+          <RouteStickerCelebration routeName={routeName} />
         </>
       )}
     </NavigationContainer>

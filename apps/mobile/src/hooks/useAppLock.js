@@ -4,7 +4,7 @@ import { useDeviceSetting } from "#hooks/useDeviceSetting";
 import { useListener } from "#hooks/useListener";
 import { useServices } from "#hooks/useServices";
 import { subscribeToAppState } from "#utils/appState";
-import { registerOverlay } from "#utils/openDialogs";
+import { pauseCelebrations } from "#utils/celebrationQueue";
 
 // Android's photo picker and share sheet also put the app in the background.
 const GRACE_PERIOD_MS = MINUTE_MS;
@@ -32,8 +32,8 @@ export function useAppLock() {
     if (isEnabled && elapsedMs >= GRACE_PERIOD_MS) setIsLocked(true);
   });
 
-  // Celebrations wait for overlays. Otherwise one would be presented above the lock.
-  useEffect(() => (isLocked ? registerOverlay() : undefined), [isLocked]);
+  // A celebration would otherwise be presented above the lock.
+  useEffect(() => (isLocked ? pauseCelebrations() : undefined), [isLocked]);
 
   const unlock = useCallback(async () => {
     if (!(await appLock.authenticate())) return;

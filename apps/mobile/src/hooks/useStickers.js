@@ -1,25 +1,24 @@
 import { useApiQuery } from "#hooks/useApiQuery";
 import { useSeenWrites } from "#hooks/useSeenWrites";
 
+const STICKERS_QUERY = { queryKey: ["stickers"], url: "/stickers" };
+
 // Only an award is announced by an event, so progress is read again each time it is shown.
 export function useStickers() {
-  return useApiQuery({
-    queryKey: ["stickers"],
-    url: "/stickers",
-    refetchOnMount: "always",
-  });
+  return useApiQuery({ ...STICKERS_QUERY, refetchOnMount: "always" });
 }
 
-/** The first earned sticker whose celebration the viewer has not dismissed, if there is one. */
-export function useUnseenSticker() {
+/** The earned stickers whose celebration the viewer has not dismissed. */
+export function useUnseenStickers() {
   const { seenIds, markSeen } = useSeenWrites({
     kind: "stickerSeen",
     label: "New sticker",
     resource: "stickers",
     url: "/stickers",
   });
-  const sticker = useStickers().data?.stickers.find(
+  const { data } = useApiQuery(STICKERS_QUERY);
+  const stickers = (data?.stickers ?? []).filter(
     ({ code, earnedOn, seen }) => earnedOn && !seen && !seenIds.includes(code),
   );
-  return { sticker, markSeen: () => markSeen(sticker.code) };
+  return { stickers, markSeen };
 }

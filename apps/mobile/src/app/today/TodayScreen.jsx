@@ -7,6 +7,7 @@ import { QuestionCard } from "#components/QuestionCard/QuestionCard";
 import { ReminderPrimer } from "#components/Reminder/ReminderPrimer";
 import { CoupleHeader } from "#components/Today/CoupleHeader";
 import { MoodCheckIn } from "#components/Today/MoodCheckIn";
+import { NewStickerCard } from "#components/Today/NewStickerCard";
 import { SecretCard } from "#components/Today/SecretCard";
 import { TodaySkeleton } from "#components/Today/TodaySkeleton";
 import { YesterdayCard } from "#components/Today/YesterdayCard";
@@ -46,6 +47,7 @@ export default function TodayScreen() {
               isToday
               isServerUnreachable={query.failureCount > 0}
             />
+            <NewStickerCard />
             <MoodCheckIn />
             <DailyPhotoSection today={today} />
             <SecretCard title="Today’s secret" text={today.secretText} />

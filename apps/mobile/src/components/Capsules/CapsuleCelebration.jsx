@@ -6,8 +6,19 @@ import { useCouple } from "#hooks/useCouple";
 import { formatDate } from "#utils/format";
 import { CAPSULE_TYPES, getCapsuleTitle } from "#utils/capsuleTexts";
 
+// Its only action navigates, so it must not appear over an editor or a player.
+const ROUTE_NAMES = [
+  "Today",
+  "Connect",
+  "Memories",
+  "Trips",
+  "Us",
+  "Capsules",
+  "Capsule",
+];
+
 /** Appears on both phones at the second tap, or at the next launch of a phone that missed it. */
-export function CapsuleCelebration() {
+export function CapsuleCelebration({ routeName }) {
   const { partner } = useCouple();
   const showCapsule = useShowCapsule();
   const capsule = useWaitingCapsules().capsules.find(
@@ -16,7 +27,7 @@ export function CapsuleCelebration() {
   if (!capsule) return null;
   return (
     <Celebration
-      visible
+      visible={ROUTE_NAMES.includes(routeName)}
       title="You opened it together"
       message={`${getCapsuleTitle(capsule, partner)}, sealed on ${formatDate(capsule.createdAt)}`}
       actionLabel={CAPSULE_TYPES[capsule.type].action}

@@ -1,5 +1,5 @@
-import { useEffect } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { useEffect, useId } from "react";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BrandHeading } from "#components/ui/BrandHeading";
 import { Button } from "#components/ui/Button";
@@ -9,7 +9,10 @@ import { Reveal } from "#components/ui/Reveal";
 import { WindowLayer } from "#components/ui/WindowLayer";
 import { useServices } from "#hooks/useServices";
 import { useTw } from "#hooks/useTw";
-import { useOverlayCount } from "#utils/openDialogs";
+import {
+  enqueueCelebration,
+  useIsCurrentCelebration,
+} from "#utils/celebrationQueue";
 
 function CelebrationLayer({
   title,
@@ -23,7 +26,6 @@ function CelebrationLayer({
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    Keyboard.dismiss();
     haptics.playSuccess();
   }, [haptics]);
 
@@ -50,9 +52,13 @@ function CelebrationLayer({
   );
 }
 
-/** Waits while a sheet or dialog is open, so that it never interrupts one. */
+/** Waits for earlier celebrations, and while a sheet, a dialog or a text field is in use. */
 export function Celebration({ visible, ...props }) {
-  const overlayCount = useOverlayCount();
-  if (!visible || overlayCount > 0) return null;
-  return <CelebrationLayer {...props} />;
+  const id = useId();
+  const isCurrent = useIsCurrentCelebration(id);
+  useEffect(
+    () => (visible ? enqueueCelebration(id) : undefined),
+    [id, visible],
+  );
+  return visible && isCurrent ? <CelebrationLayer {...props} /> : null;
 }

@@ -4,12 +4,12 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Scrim } from "#components/ui/Scrim";
 import { ScrollPaneContext } from "#components/ui/ScrollPane";
 import { useTw } from "#hooks/useTw";
-import { registerOverlay } from "#utils/openDialogs";
+import { pauseCelebrations } from "#utils/celebrationQueue";
 
 /** A dimmed modal layer that ends above the keyboard and closes on a tap outside its content. */
 export function Overlay({ label, onClose, children }) {
   const tw = useTw();
-  useEffect(registerOverlay, []);
+  useEffect(pauseCelebrations, []);
   return (
     <Modal
       transparent

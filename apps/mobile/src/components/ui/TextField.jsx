@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { TextInput, View } from "react-native";
 import { Field, FIELD_BOX_CLASSES } from "#components/ui/Field";
 import { Text } from "#components/ui/Text";
 import { useThemeColors } from "#hooks/useThemeColors";
 import { useTw } from "#hooks/useTw";
+import { pauseCelebrations } from "#utils/celebrationQueue";
 
 function CharacterCounter({ length, limit }) {
   return (
@@ -38,6 +39,8 @@ export function TextField({
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
   const text = value ?? "";
+
+  useEffect(() => (isFocused ? pauseCelebrations() : undefined), [isFocused]);
 
   function handleFocus(event) {
     setIsFocused(true);
