@@ -5,6 +5,7 @@ import CapsuleEditorScreen from "#app/capsules/CapsuleEditorScreen";
 import PendingWritesScreen from "#app/media/PendingWritesScreen";
 import { CapsulesCard } from "#components/Capsules/CapsulesCard";
 import { DailyPhotoSection } from "#components/DailyPhoto/DailyPhotoSection";
+import { MediaThumbnail } from "#components/Media/MediaThumbnail";
 import { Button } from "#components/ui/Button";
 import { useOutbox } from "#hooks/useOutbox";
 import { buildReplyWrite } from "#utils/dayWrites";
@@ -131,6 +132,18 @@ describe("a capsule", () => {
       await screen.findByRole("button", { name: "Change photo" }),
     ).toBeOnTheScreen();
   });
+});
+
+test("a video's upload status replaces its duration", async () => {
+  await renderWithApp(
+    <MediaThumbnail
+      label="Video"
+      media={{ kind: "video", name: "video.mp4", durationSeconds: 5 }}
+      write={{ status: "sending", progress: 0.4 }}
+    />,
+  );
+
+  expect(screen.getByLabelText("Video, Sending")).toHaveTextContent("Sending");
 });
 
 describe("the list of unsent writes", () => {

@@ -37,7 +37,7 @@ export default function PendingWritesScreen() {
         ListHeaderComponent={
           writes.length > 0 && (
             <Text variant="caption" className="text-center">
-              These stay safe on this phone until they’re sent.
+              Safe on this phone until they’re sent.
             </Text>
           )
         }

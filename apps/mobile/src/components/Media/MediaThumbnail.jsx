@@ -32,7 +32,7 @@ export function MediaThumbnail({
       {...props}
     >
       <MediaImage media={media} full={full} className="absolute inset-0" />
-      {media.kind === "video" && (
+      {media.kind === "video" && !isUnsent && (
         <Chip
           variant="overlay"
           icon={Play}

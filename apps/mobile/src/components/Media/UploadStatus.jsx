@@ -15,17 +15,17 @@ export function getUploadStatusText(write) {
   return IDLE_STATUSES[write.status]?.text ?? "Sending";
 }
 
-/** Covers a thumbnail with the state of its outbox entry `write`. */
+/** Covers a thumbnail with the state of its outbox entry `write`. The top stays free for a badge. */
 export function UploadStatus({ write }) {
   const tw = useTw();
   const idleStatus = IDLE_STATUSES[write.status];
   return (
     <View
       style={tw(
-        "absolute inset-0 items-center justify-center gap-1 bg-scrim p-2",
+        "absolute inset-0 items-center justify-end gap-0.5 bg-scrim p-2",
       )}
     >
-      {idleStatus && <Icon icon={idleStatus.icon} color="white" />}
+      {idleStatus && <Icon icon={idleStatus.icon} color="white" size={16} />}
       <Text
         maxFontSizeMultiplier={1.3}
         className="font-bold text-label text-white"
@@ -36,7 +36,8 @@ export function UploadStatus({ write }) {
         <ProgressBar
           value={write.progress}
           label="Upload"
-          className="h-1.5 w-2/3 bg-white"
+          onImage
+          className="mb-1 h-1.5 w-5/6"
         />
       )}
     </View>

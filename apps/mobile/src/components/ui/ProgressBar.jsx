@@ -2,10 +2,11 @@ import { View } from "react-native";
 import { Gradient } from "#components/ui/Gradient";
 import { useTw } from "#hooks/useTw";
 
-/** `value` is a fraction, clamped to the range 0 to 1. */
-export function ProgressBar({ value, label, className }) {
+/** `value` is a fraction, clamped to the range 0 to 1. `onImage` suits a dimmed photo. */
+export function ProgressBar({ value, label, onImage, className }) {
   const tw = useTw();
   const percentage = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  const Fill = onImage ? View : Gradient;
   return (
     <View
       accessible
@@ -14,11 +15,17 @@ export function ProgressBar({ value, label, className }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={tw("h-2 overflow-hidden rounded-full bg-brand/15", className)}
+      style={tw(
+        "h-2 overflow-hidden rounded-full",
+        onImage ? "bg-white/30" : "bg-accent/15",
+        className,
+      )}
     >
-      <Gradient
-        className="h-full rounded-full"
-        style={{ width: `${percentage}%` }}
+      <Fill
+        style={[
+          tw("h-full rounded-full", onImage && "bg-white"),
+          { width: `${percentage}%` },
+        ]}
       />
     </View>
   );
