@@ -202,6 +202,30 @@ test("a file over the limit is refused with the reason", async () => {
   expect(await screen.findByText(/over 10 MB/)).toBeOnTheScreen();
 });
 
+describe("an import in progress", () => {
+  beforeEach(async () => {
+    const { api, services } = await renderCalendar();
+    api.routes["POST /events/import"] = () => new Promise(() => {});
+    services.calendarFiles.pickFile.mockResolvedValue({
+      bytes: new ArrayBuffer(1),
+    });
+    await pressButton("Import and export");
+    await pressButton("Choose an .ics file");
+  });
+
+  test("is named on the button", async () => {
+    expect(await screen.findByText("Bringing it in…")).toBeOnTheScreen();
+  });
+
+  test("disables the choice of sharing titles", async () => {
+    await screen.findByText("Bringing it in…");
+
+    fireEvent.press(screen.getByText("Share the titles"));
+
+    expect(screen.getByText("Sam sees only “Busy”.")).toBeOnTheScreen();
+  });
+});
+
 describe("a truncated calendar", () => {
   const NOTICE_TEXT = "Too many events to show";
 

@@ -25,7 +25,7 @@ export function useCalendarImport() {
       timeout: TRANSFER_TIMEOUT_MS,
     }),
   });
-  return useMutation({
+  const mutation = useMutation({
     async mutationFn({ shareTitles }) {
       const file = await calendarFiles.pickFile(MAX_CALENDAR_FILE_BYTES);
       if (!file) return null;
@@ -33,6 +33,7 @@ export function useCalendarImport() {
       return upload.mutateAsync({ bytes: file.bytes, shareTitles });
     },
   });
+  return { ...mutation, isUploading: upload.isPending };
 }
 
 export function useCalendarExport() {

@@ -16,6 +16,7 @@ export function ImportCard() {
     data: result,
     error,
     isPending,
+    isUploading,
   } = useCalendarImport();
   const [shareTitles, setShareTitles] = useState(false);
 
@@ -37,10 +38,11 @@ export function ImportCard() {
               : `${partner.name} sees only “Busy”.`
           }
           value={shareTitles}
+          disabled={isPending}
           onChange={setShareTitles}
         />
         <Button
-          label="Choose an .ics file"
+          label={isUploading ? "Bringing it in…" : "Choose an .ics file"}
           icon={FileUp}
           loading={isPending}
           onPress={() => importFile({ shareTitles })}
