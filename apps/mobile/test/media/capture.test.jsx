@@ -72,10 +72,14 @@ describe("picking several items", () => {
   });
 });
 
-test("photos from that day imports the selected items only", async () => {
-  const { services } = await renderWithApp(
+function renderDayPhotosButton() {
+  return renderWithApp(
     <DayPhotosButton date="2027-01-02" limit={5} onPick={onResult} />,
   );
+}
+
+test("photos from that day imports the selected items only", async () => {
+  const { services } = await renderDayPhotosButton();
   services.gallery.listDayItems.mockResolvedValue([
     { galleryUri: "ph://first", kind: "photo" },
     { galleryUri: "ph://second", kind: "photo" },
@@ -87,6 +91,24 @@ test("photos from that day imports the selected items only", async () => {
 
   expect((await waitForResult()).files).toHaveLength(1);
   expect(services.images.compressPhoto).toHaveBeenCalledWith("ph://second");
+});
+
+test("a day without photos offers the system picker", async () => {
+  await renderDayPhotosButton();
+
+  await pressText("Photos from that day");
+  await pressText("Choose from gallery");
+
+  expect((await waitForResult()).files).toHaveLength(1);
+});
+
+test("a gallery failure is explained without the native error", async () => {
+  const { services } = await renderDayPhotosButton();
+  services.gallery.listDayItems.mockRejectedValue(new Error("E_NATIVE"));
+
+  await pressText("Photos from that day");
+
+  expect(await screen.findByText(/couldn’t list its photos/)).toBeOnTheScreen();
 });
 
 describe("recording", () => {

@@ -1,13 +1,21 @@
 import { useQuery } from "@tanstack/react-query";
-import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
-import { SelectionGrid } from "#components/Media/SelectionGrid";
+import { NoDayPhotos } from "#components/Media/NoDayPhotos";
+import {
+  SelectionGrid,
+  SelectionGridSkeleton,
+} from "#components/Media/SelectionGrid";
 import { Button } from "#components/ui/Button";
-import { EmptyState } from "#components/ui/EmptyState";
 import { QueryFallback } from "#components/ui/QueryFallback";
-import { Skeleton } from "#components/ui/Skeleton";
 import { useAssetImport } from "#hooks/useAssetImport";
 import { useServices } from "#hooks/useServices";
+
+// The message of `cause` comes from the native module and is not written for users.
+function throwGalleryError(cause) {
+  throw new Error("Your phone couldn’t list its photos. Please try again.", {
+    cause,
+  });
+}
 
 export function DayPhotosPicker({ date, limit, onPick }) {
   const { gallery } = useServices();
@@ -15,8 +23,9 @@ export function DayPhotosPicker({ date, limit, onPick }) {
   const [selectedItems, setSelectedItems] = useState([]);
   const query = useQuery({
     queryKey: ["gallery", date],
-    queryFn: () => gallery.listDayItems(date),
+    queryFn: () => gallery.listDayItems(date).catch(throwGalleryError),
     networkMode: "always",
+    retry: false,
     gcTime: 0,
     meta: { persist: false },
   });
@@ -30,18 +39,10 @@ export function DayPhotosPicker({ date, limit, onPick }) {
   }
 
   if (!query.data) {
-    return (
-      <QueryFallback query={query} skeleton={<Skeleton className="h-56" />} />
-    );
+    return <QueryFallback query={query} skeleton={<SelectionGridSkeleton />} />;
   }
   if (query.data.length === 0) {
-    return (
-      <EmptyState
-        icon={Images}
-        title="Nothing from that day"
-        message="None of the photos that Twomorrow may see were taken then. You can still pick any yourself."
-      />
-    );
+    return <NoDayPhotos limit={limit} onPick={onPick} />;
   }
   return (
     <>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { MediaThumbnail } from "#components/Media/MediaThumbnail";
 import { Button } from "#components/ui/Button";
 import { Icon } from "#components/ui/Icon";
+import { Skeleton } from "#components/ui/Skeleton";
 import { useTw } from "#hooks/useTw";
 import { getMediaId } from "#utils/media/mediaSource";
 
@@ -11,11 +12,14 @@ import { getMediaId } from "#utils/media/mediaSource";
 const PAGE_SIZE = 48;
 // Four rows leave the sheet's action on screen on a small phone.
 const INITIAL_VISIBLE_COUNT = 16;
+const SKELETON_TILE_COUNT = 12;
+const GRID_CLASSES = "-m-0.5 flex-row flex-wrap";
+const CELL_CLASSES = "w-1/4 p-0.5";
 
 function SelectableTile({ isSelected, ...props }) {
   const tw = useTw();
   return (
-    <View style={tw("w-1/4 p-0.5")}>
+    <View style={tw(CELL_CLASSES)}>
       <MediaThumbnail
         role="checkbox"
         aria-checked={isSelected}
@@ -60,7 +64,7 @@ export function SelectionGrid({ items, value, onChange }) {
 
   return (
     <>
-      <View style={tw("-m-0.5 flex-row flex-wrap")}>
+      <View style={tw(GRID_CLASSES)}>
         {items.slice(0, visibleCount).map(renderTile)}
       </View>
       {items.length > visibleCount && (
@@ -72,5 +76,18 @@ export function SelectionGrid({ items, value, onChange }) {
         />
       )}
     </>
+  );
+}
+
+export function SelectionGridSkeleton() {
+  const tw = useTw();
+  return (
+    <View style={tw(GRID_CLASSES)}>
+      {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
+        <View key={index} style={tw(CELL_CLASSES)}>
+          <Skeleton className="aspect-square h-auto" />
+        </View>
+      ))}
+    </View>
   );
 }
