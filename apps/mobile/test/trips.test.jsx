@@ -101,11 +101,19 @@ describe("the map view", () => {
     },
   );
 
+  test("says that Mapbox failed to load", async () => {
+    await openMap();
+
+    sendPageMessage("failed");
+
+    expect(screen.getByText("The full map didn’t load")).toBeOnTheScreen();
+  });
+
   test("loads Mapbox again on request", async () => {
     await openMap();
     sendPageMessage("failed");
 
-    await pressButton("Try the detailed map again");
+    await pressButton("Retry");
 
     expect(screen.getByTestId("map-frame")).toBeTruthy();
   });

@@ -1,8 +1,8 @@
-import RotateCw from "lucide-react-native/icons/rotate-cw";
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import { RouteDrawing } from "#components/RouteDrawing/RouteDrawing";
 import { StopList } from "#components/Trip/StopList";
-import { Button } from "#components/ui/Button";
 import { Card } from "#components/ui/Card";
+import { CompactNotice } from "#components/ui/CompactNotice";
 import { ListRow } from "#components/ui/ListRow";
 import { PagedList } from "#components/ui/PagedList";
 import { formatDateRange } from "#utils/format";
@@ -22,12 +22,11 @@ export function StopsOverview({ query, trips, routes, onOpenTrip, onRetry }) {
             />
           )}
           {onRetry && (
-            <Button
-              small
-              label="Try the detailed map again"
-              variant="soft"
-              icon={RotateCw}
-              onPress={onRetry}
+            <CompactNotice
+              icon={CloudAlert}
+              title="The full map didn’t load"
+              actionLabel="Retry"
+              onAction={onRetry}
             />
           )}
         </>

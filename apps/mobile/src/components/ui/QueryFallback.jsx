@@ -1,29 +1,10 @@
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { View } from "react-native";
-import { Button } from "#components/ui/Button";
+import { CompactNotice } from "#components/ui/CompactNotice";
 import { EmptyState } from "#components/ui/EmptyState";
-import { Icon } from "#components/ui/Icon";
 import { SkeletonCards } from "#components/ui/SkeletonCards";
-import { Text } from "#components/ui/Text";
 import { useTw } from "#hooks/useTw";
-
-function CompactNotice({ icon, title, actionLabel, onAction }) {
-  const tw = useTw();
-  return (
-    <View
-      style={tw(
-        "min-h-13 flex-row items-center gap-2.5 rounded-field border border-dashed border-outline pl-3",
-      )}
-    >
-      <Icon icon={icon} color="muted" />
-      <Text className="flex-1 text-muted">{title}</Text>
-      {actionLabel && (
-        <Button label={actionLabel} variant="ghost" small onPress={onAction} />
-      )}
-    </View>
-  );
-}
 
 /** What a TanStack `query` shows while it has no data. `compact` suits one part of a screen. */
 export function QueryFallback({
@@ -38,7 +19,7 @@ export function QueryFallback({
       <Notice
         icon={CloudOff}
         title="This needs network"
-        message="It will be here as soon as you’re back online."
+        message="It will load once you’re online."
       />
     );
   }
