@@ -10,7 +10,7 @@ export function usePermission(name) {
   async function offerSettings() {
     const isConfirmed = await confirmAction({
       title: `${subject} access is off`,
-      message: `${reason} You can allow it in Settings, or ${alternative}.`,
+      message: `${reason}\n\nYou can allow it in Settings, or ${alternative}.`,
       confirmLabel: "Open Settings",
       cancelLabel: "Not now",
     });

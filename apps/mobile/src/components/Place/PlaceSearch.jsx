@@ -52,6 +52,10 @@ export function PlaceSearch({
         )}
         {text.trim() === "" && (
           <>
+            <Text variant="caption">
+              Type a town, a name of your own, or coordinates such as
+              41.89,&nbsp;12.49.
+            </Text>
             <ListRow
               icon={Navigation}
               title="Use my location"
@@ -59,10 +63,6 @@ export function PlaceSearch({
               onPress={() => deviceMutation.mutate(undefined, mutateOptions)}
             />
             <ErrorText>{deviceMutation.error?.message}</ErrorText>
-            <Text variant="caption">
-              Type a town, a name of your own, or coordinates such as 41.89,
-              12.49.
-            </Text>
           </>
         )}
         {footer}
