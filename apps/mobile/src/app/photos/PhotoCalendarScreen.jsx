@@ -19,13 +19,15 @@ export default function PhotoCalendarScreen({ navigation }) {
   const { query, getDay } = usePhotoMonth(month);
   // Empty cells would look like lost photos when the month merely failed to load.
   const isUnavailable = !query.data && !query.isFetching;
+  const fallback = (
+    <QueryFallback query={query} skeleton={<SkeletonCards count={1} />} />
+  );
 
   function openDay(date) {
     navigation.navigate("PhotoDay", { date });
   }
 
   function renderDay(date) {
-    if (isUnavailable) return null;
     return (
       <PhotoDayCell
         day={getDay(date)}
@@ -50,13 +52,14 @@ export default function PhotoCalendarScreen({ navigation }) {
           min={pairedOn}
           max={coupleDate}
           renderDay={renderDay}
+          fallback={isUnavailable && fallback}
           gridClassName={isNarrow && "-mx-2"}
         />
       </Card>
       {query.data ? (
         <PhotoMonthSummary days={query.data.days} onOpenDay={openDay} />
       ) : (
-        <QueryFallback query={query} skeleton={<SkeletonCards count={1} />} />
+        query.isFetching && fallback
       )}
     </Screen>
   );

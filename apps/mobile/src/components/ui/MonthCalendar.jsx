@@ -7,7 +7,7 @@ import { MonthPicker } from "#components/ui/MonthPicker";
 import { useTw } from "#hooks/useTw";
 import { isPeriodInRange } from "#utils/months";
 
-/** A controlled YYYY-MM `month`. `renderDay(date)` replaces the default cell. */
+/** A controlled YYYY-MM `month`. `renderDay(date)` replaces the default cell, and `fallback` the grid. */
 export function MonthCalendar({
   month,
   onMonthChange,
@@ -17,6 +17,7 @@ export function MonthCalendar({
   min,
   max,
   renderDay,
+  fallback,
   startWithYear = false,
   className,
   gridClassName,
@@ -54,11 +55,13 @@ export function MonthCalendar({
       {isPickingMonth ? (
         <MonthPicker month={month} min={min} max={max} onSelect={selectMonth} />
       ) : (
-        <MonthGrid
-          className={gridClassName}
-          month={month}
-          renderDay={renderDay ?? renderDefaultDay}
-        />
+        fallback || (
+          <MonthGrid
+            className={gridClassName}
+            month={month}
+            renderDay={renderDay ?? renderDefaultDay}
+          />
+        )
       )}
     </View>
   );
