@@ -79,7 +79,7 @@ test("a capsule’s opening is celebrated only after the editor is left", async 
   await alex.waitUntilStored('"state":"opened"');
   await expect(celebration).toBeHidden();
 
-  await pressButton(alex.page, "Back");
+  await pressButton(alex.page, "Back", { exact: true });
   await expect(celebration).toBeVisible();
 });
 
