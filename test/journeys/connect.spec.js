@@ -123,15 +123,19 @@ test("the quiz history shows the change per trait after a retake", async ({
   await checkScreen(alex.page, "quiz-history");
 });
 
+async function answerSixDays(server, { alex, sam }) {
+  for (let index = 0; index < 6; index += 1) {
+    await answerToday(alex, sam);
+    server.clock.advanceBy(DAY_MS);
+  }
+}
+
 test("a seventh day shows both answers, then its sticker goes into the album", async ({
   server,
   couple,
   openPhone,
 }) => {
-  for (let index = 0; index < 6; index += 1) {
-    await answerToday(couple.alex, couple.sam);
-    server.clock.advanceBy(DAY_MS);
-  }
+  await answerSixDays(server, couple);
   const alex = await openPhone(couple.alex);
 
   await answerToday(couple.alex, couple.sam);
@@ -154,4 +158,27 @@ test("a seventh day shows both answers, then its sticker goes into the album", a
     .poll(async () => (await alex.api.get("/stickers")).stickers[0].seen)
     .toBe(true);
   await checkScreen(alex.page, "extras");
+});
+
+test("a dismissed sticker stays dismissed after an immediate restart", async ({
+  server,
+  couple,
+  openPhone,
+}) => {
+  await answerSixDays(server, couple);
+  await answerToday(couple.alex, couple.sam);
+  const alex = await openPhone(couple.alex);
+  await alex.waitUntilStored('"state":"unlocked"');
+  await alex.waitUntilStored('"seen":false');
+  await pressButton(alex.page, "A new sticker");
+  const refetch = alex.page.waitForResponse(/\/stickers$/);
+  await pressButton(alex.page, "Lovely");
+  await refetch;
+
+  // Offline, no refetch can correct what the phone has stored.
+  await alex.goOffline();
+  await alex.restart();
+
+  await expect(getButton(alex.page, "React")).toBeVisible();
+  await expect(getButton(alex.page, "A new sticker")).toBeHidden();
 });
