@@ -3,6 +3,10 @@ export function createStorage(prefix) {
   return {
     getItem: async (key) => localStorage.getItem(prefix + key),
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    multiSet: async (pairs) =>
+      pairs.forEach(([key, value]) =>
+        localStorage.setItem(prefix + key, value),
+      ),
     removeItem: async (key) => localStorage.removeItem(prefix + key),
     getAllKeys: async () =>
       Object.keys(localStorage)

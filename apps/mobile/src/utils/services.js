@@ -7,7 +7,8 @@ import { createContext } from "react";
  * @property {{serverUrl: string, mapboxToken?: string, deviceName: string, appVersion: string}} config
  * @property {{getNow(): Date, getTimeZone(): string}} clock
  * @property {KeyValueStorage} secureStorage Holds the session.
- * @property {KeyValueStorage & {getAllKeys(): Promise<string[]>}} storage Holds the cache, drafts and outbox.
+ * @property {KeyValueStorage & {getAllKeys(): Promise<string[]>, multiSet(pairs: string[][]): Promise<void>}} storage
+ *   Holds the cache, drafts and outbox.
  * @property {{subscribe(listener: (isOnline: boolean) => void): () => void}} network
  * @property {(url: string) => WebSocket} createSocket
  * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.

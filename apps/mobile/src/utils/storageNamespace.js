@@ -1,5 +1,9 @@
 import { createStorageError } from "#utils/apiError";
 
+function throwStorageError() {
+  throw createStorageError();
+}
+
 /** Stores JSON values under `prefix`, one storage key each, so that no row grows with their count. */
 export function createStorageNamespace(storage, prefix) {
   async function listStorageKeys() {
@@ -18,9 +22,19 @@ export function createStorageNamespace(storage, prefix) {
       return Object.fromEntries(await Promise.all(storageKeys.map(readEntry)));
     },
     write: (key, value) =>
-      storage.setItem(prefix + key, JSON.stringify(value)).catch(() => {
-        throw createStorageError();
-      }),
+      storage
+        .setItem(prefix + key, JSON.stringify(value))
+        .catch(throwStorageError),
+    /** Writes `[key, value]` pairs in one call, so that a kill leaves all of them or none. */
+    async writeAll(pairs) {
+      // multiSet throws on an empty list.
+      if (pairs.length === 0) return;
+      await storage
+        .multiSet(
+          pairs.map(([key, value]) => [prefix + key, JSON.stringify(value)]),
+        )
+        .catch(throwStorageError);
+    },
     remove: (key) => storage.removeItem(prefix + key),
   };
 }

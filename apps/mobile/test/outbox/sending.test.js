@@ -8,6 +8,7 @@ import {
   startDataLayer,
 } from "../support/dataLayer";
 import { ME } from "../support/fixtures";
+import { stallAfterNextWrite } from "../support/storageFaults";
 
 const SERVER_FAULT = createErrorResponse(500);
 
@@ -36,15 +37,31 @@ test("a write that cannot be stored fails and is not sent", async () => {
 test("a batch that cannot be stored whole leaves no write", async () => {
   const phone = await startDataLayer();
   const { storage } = phone.services;
-  storage.setItem = jest
-    .fn()
-    .mockImplementationOnce(storage.setItem)
-    .mockRejectedValue(new Error("Disk full"));
+  storage.multiSet = async ([firstPair]) => {
+    await storage.setItem(...firstPair);
+    throw new Error("Disk full");
+  };
   const writes = [buildWrite("POST", "a"), buildWrite("PATCH", "a")];
   await expect(phone.outbox.enqueueAll(writes)).rejects.toMatchObject({
     code: "storage_full",
   });
   expect((await phone.restart()).listEntries()).toEqual([]);
+});
+
+test("a restart never restores part of a batch", async () => {
+  onlineManager.setOnline(false);
+  const phone = await startDataLayer();
+  const restoreWrites = stallAfterNextWrite(phone.services.storage);
+  const writes = [buildWrite("POST", "a"), buildWrite("PATCH", "a")];
+  phone.outbox.enqueueAll(writes);
+  await advanceTime();
+  restoreWrites();
+  expect((await phone.restart()).listEntries()).toMatchObject(writes);
+});
+
+test("an empty batch is accepted", async () => {
+  const { outbox } = await startDataLayer();
+  await expect(outbox.enqueueAll([])).resolves.toBeUndefined();
 });
 
 test("writtenAt increases while the clock stands still", async () => {

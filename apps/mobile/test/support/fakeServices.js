@@ -9,6 +9,11 @@ function createMemoryStorage() {
   return {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
+    async multiSet(pairs) {
+      // AsyncStorage has the same check.
+      if (pairs.length === 0) throw new Error("pairs must not be empty.");
+      pairs.forEach(([key, value]) => values.set(key, value));
+    },
     removeItem: async (key) => void values.delete(key),
     getAllKeys: async () => [...values.keys()],
   };

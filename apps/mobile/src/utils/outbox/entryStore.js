@@ -71,8 +71,9 @@ export function createEntryStore(namespace) {
   /** Stores and adds all of `newEntries`, or rejects and keeps none. */
   async function saveAndAddAll(newEntries) {
     try {
-      for (const entry of newEntries) await namespace.write(entry.id, entry);
+      await namespace.writeAll(newEntries.map((entry) => [entry.id, entry]));
     } catch (error) {
+      // iOS keeps the other values when one of them fails.
       await Promise.all(newEntries.map(({ id }) => namespace.remove(id)));
       throw error;
     }
