@@ -7,6 +7,7 @@ import { createErrorResponse } from "./support/apiStub";
 import { buildExpense, buildMemory } from "./support/memoryFixtures";
 import { pressButton, pressText } from "./support/press";
 import { renderWithApp } from "./support/render";
+import { rejectWrites } from "./support/storageFaults";
 
 function renderNewMemory() {
   return renderWithApp(MemoryEditorScreen, { screens: memoryScreens });
@@ -53,6 +54,19 @@ describe("a half-typed expense", () => {
     await pressText("Car hire");
 
     expect(screen.getByLabelText("Amount")).toHaveDisplayValue("95");
+  });
+
+  test("survives a restart after a save that could not be stored", async () => {
+    const { services, restart } = await renderNewMemory();
+    await typeExpense();
+    const restoreWrites = rejectWrites(services.storage);
+    await pressText("Save expense");
+    await screen.findAllByText(/couldn’t save this/);
+    restoreWrites();
+
+    await restart();
+
+    expect(screen.getByText("Finish expense")).toBeOnTheScreen();
   });
 
   test("is cleared by saving it", async () => {
@@ -135,6 +149,18 @@ describe("a record editor", () => {
     api.routes["POST /wishes"] = createErrorResponse(409);
     await pressButton("Save wish");
     await screen.findByText("That didn’t work.");
+
+    await restart();
+
+    expect(screen.getByLabelText("Wish")).toHaveDisplayValue("A kite");
+  });
+
+  test("restores the draft of a save that could not be stored", async () => {
+    const { services, restart } = await typeWish();
+    const restoreWrites = rejectWrites(services.storage);
+    await pressButton("Save wish");
+    await screen.findAllByText(/couldn’t save this/);
+    restoreWrites();
 
     await restart();
 

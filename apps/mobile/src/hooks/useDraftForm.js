@@ -5,7 +5,7 @@ import { useDraftKey } from "#hooks/useDraft";
 
 /** `useForm(options)` that starts from the draft under `key` and saves each change. */
 export function useDraftForm(key, options) {
-  const { drafts } = useDataLayer();
+  const { drafts, outbox } = useDataLayer();
   const draftKey = useDraftKey(key);
   const [initialDraft] = useState(() => drafts.getValue(draftKey));
   const form = useForm({
@@ -43,12 +43,12 @@ export function useDraftForm(key, options) {
   );
 
   /**
-   * Awaits `submission`, an outbox write of the form's values, and keeps the draft only if it is
-   * refused. Meanwhile the outbox alone holds the values, so a restart cannot save them twice.
+   * Awaits `submission`, which saves the form's values, and keeps the draft only if it rejects.
+   * Once the outbox has stored the values it alone holds them, so a restart cannot save them twice.
    */
   async function submitDraft(submission) {
     const draft = drafts.getValue(draftKey);
-    clearDraft();
+    const unsubscribe = outbox.onSubmitStored(clearDraft);
     try {
       await submission;
     } catch (error) {
@@ -56,6 +56,8 @@ export function useDraftForm(key, options) {
         drafts.setValue(draftKey, { ...draft, ...drafts.getValue(draftKey) });
       }
       throw error;
+    } finally {
+      unsubscribe();
     }
     // The fields stay editable during the request.
     clearDraft();

@@ -33,6 +33,7 @@ export function createOutbox({
     createStorageNamespace(services.storage, `outbox:${userId}:`),
   );
   const submitResolvers = new Map();
+  const submitStoredListeners = new Set();
   const sender = createSender({
     entries,
     transport,
@@ -125,6 +126,10 @@ export function createOutbox({
       submitResolvers.set(id, resolve);
     });
     await addEntry(entry);
+    // An entry that could not be stored has been dropped.
+    if (entries.find(id)) {
+      submitStoredListeners.forEach((listener) => listener());
+    }
     if (!onlineManager.isOnline()) resolveSubmit(id, QUEUED_OUTCOME);
     const outcome = await raceTimeout(
       pendingOutcome,
@@ -134,6 +139,12 @@ export function createOutbox({
     submitResolvers.delete(id);
     if (outcome.error) throw outcome.error;
     return outcome;
+  }
+
+  /** Calls `listener` whenever `submit` has stored a write. Returns the unsubscribe function. */
+  function onSubmitStored(listener) {
+    submitStoredListeners.add(listener);
+    return () => submitStoredListeners.delete(listener);
   }
 
   function retry(id) {
@@ -183,6 +194,7 @@ export function createOutbox({
     enqueue: (write) => addEntry(buildEntry(write)),
     enqueueAll,
     submit,
+    onSubmitStored,
     retry,
     discard,
     flush: sender.flush,
