@@ -5,7 +5,7 @@ import { FormField } from "#components/ui/FormField";
 import { useDraftForm } from "#hooks/useDraftForm";
 import { setFormError } from "#utils/setFormError";
 
-/** One `text` field and its button. The text is kept as a draft until `onSubmit(text)` resolves. */
+/** One `text` field and its button. The text is kept as a draft until `onSubmit(text)` queues it. */
 export function DraftTextForm({
   draftKey,
   schema,
@@ -29,13 +29,12 @@ export function DraftTextForm({
 
   const submitText = form.handleSubmit(async ({ text }) => {
     try {
-      await onSubmit(text);
+      await form.submitDraft(onSubmit(text));
     } catch (error) {
       setFormError(form, error, "text");
       return;
     }
     form.reset();
-    form.clearDraft();
     onDone();
   });
 
