@@ -69,6 +69,20 @@ describe("a half-typed expense", () => {
     expect(screen.getByText("Finish expense")).toBeOnTheScreen();
   });
 
+  test("is added once when its save is repeated after a storage error", async () => {
+    const { services } = await renderNewMemory();
+    await typeExpense();
+    const restoreWrites = rejectWrites(services.storage);
+    await pressText("Save expense");
+    await screen.findAllByText(/couldn’t save this/);
+    restoreWrites();
+
+    await pressText("Save expense");
+
+    await screen.findByText("Add expense");
+    expect(screen.getAllByText("Taxi").length).toBe(1);
+  });
+
   test("is cleared by saving it", async () => {
     await renderSavedMemory();
     await typeExpense();

@@ -4,6 +4,7 @@ import {
   formatAmountInput,
   parseAmount,
 } from "@twomorrow/rules";
+import { useState } from "react";
 import { useDraftForm } from "#hooks/useDraftForm";
 import { useMe } from "#hooks/useMe";
 import { createId } from "#utils/createId";
@@ -30,6 +31,8 @@ export function useExpenseForm({
   onDone,
 }) {
   const me = useMe();
+  // An editor holds the expense even if storing it failed, so a repeated save must replace it.
+  const [id] = useState(() => original?.id ?? createId());
   const draftKey = original ? `expense:${original.id}` : newDraftKey;
   const form = useDraftForm(draftKey, {
     resolver: yupResolver(expenseFormSchema),
@@ -49,11 +52,7 @@ export function useExpenseForm({
 
   function saveValues({ amount, ...fields }) {
     const amountCents = parseAmount(amount, fields.currency);
-    return submitChange({
-      id: original?.id ?? createId(),
-      ...fields,
-      amountCents,
-    });
+    return submitChange({ id, ...fields, amountCents });
   }
 
   return {
