@@ -86,6 +86,23 @@ test("a replaced text is appended to the current one", async () => {
   );
 });
 
+test("an appended text is not offered again after a restart during the request", async () => {
+  const { api, path, restart } = await renderMemory({
+    text: "Sam’s words",
+    replacedTexts: [{ id: "kept", text: "My words" }],
+  });
+  api.routes[`PATCH ${path}`] = () => new Promise(() => {});
+  fireEvent.press(screen.getByText("Add to the memory"));
+  await waitFor(() =>
+    expect(api.listRequests(`PATCH ${path}`)).toHaveLength(1),
+  );
+
+  await restart();
+
+  await screen.findByText("Sam’s words\n\nMy words");
+  expect(screen.queryByText("Add to the memory")).not.toBeOnTheScreen();
+});
+
 test("a photo that the server refuses at the limit stays, with the message", async () => {
   const { api, path, services } = await renderMemory();
   api.routes[`PATCH ${path}`] = {};

@@ -15,12 +15,12 @@ export function useMemoryActions(memory) {
     return outbox.enqueue(buildDiscardTextWrite(memory, id));
   }
 
-  /** Rejects, and keeps `replacedText`, if the server refuses `text`. */
-  async function adoptReplacedText(replacedText, text) {
-    await outbox.submit(
+  // Both are queued at once, so that a restart cannot offer an adopted text again.
+  function adoptReplacedText({ id }, text) {
+    return outbox.enqueueAll([
       buildUpdateWrite(memory, { text, baseText: memory.text }),
-    );
-    await discardReplacedText(replacedText);
+      buildDiscardTextWrite(memory, id),
+    ]);
   }
 
   return {
