@@ -6,7 +6,9 @@ import { TripMemories } from "#components/Memories/TripMemories";
 import { createErrorResponse } from "./support/apiStub";
 import { PARTNER } from "./support/fixtures";
 import { buildExpense, buildMemory } from "./support/memoryFixtures";
+import { pressButton } from "./support/press";
 import { renderWithApp } from "./support/render";
+import { rejectWrites } from "./support/storageFaults";
 
 async function renderMemory(fields) {
   const memory = buildMemory(fields);
@@ -101,6 +103,39 @@ test("an appended text is not offered again after a restart during the request",
 
   await screen.findByText("Sam’s words\n\nMy words");
   expect(screen.queryByText("Add to the memory")).not.toBeOnTheScreen();
+});
+
+describe("a queued photo that an edit removes", () => {
+  async function removeQueuedPhoto() {
+    const app = await renderMemory();
+    await app.setOnline(false);
+    await pressButton("Edit memory");
+    await pressButton("Add photos and videos");
+    await screen.findByLabelText("Photo 1 of 1, cover");
+    await pressButton("Save memory");
+    await pressButton("Edit memory");
+    await pressButton(/^Photo 1 of 1, cover/);
+    await pressButton("Remove from memory");
+    return app;
+  }
+
+  test("is deleted by the save", async () => {
+    const { services } = await removeQueuedPhoto();
+
+    await pressButton("Save memory");
+
+    await waitFor(() => expect(services.files.remove).toHaveBeenCalledTimes(1));
+  });
+
+  test("is kept if the save cannot be stored", async () => {
+    const { services } = await removeQueuedPhoto();
+    rejectWrites(services.storage);
+
+    await pressButton("Save memory");
+
+    await screen.findByText(/couldn’t save this/);
+    expect(services.files.remove).not.toHaveBeenCalled();
+  });
 });
 
 test("a photo that the server refuses at the limit stays, with the message", async () => {

@@ -84,14 +84,16 @@ export function useMemoryEditor(memory, { isNew, onSaved }) {
     const obsoleteWrites = queuedWrites.filter((write) =>
       isObsoleteWrite(write, edits),
     );
-    await Promise.all(obsoleteWrites.map(({ id }) => outbox.discard(id)));
     try {
       await outbox.enqueueAll(writes);
     } catch (error) {
       return setFormError(form, error);
     }
     onSaved();
-    await clearDraft();
+    await Promise.all([
+      ...obsoleteWrites.map(({ id }) => outbox.discard(id)),
+      clearDraft(),
+    ]);
   }
 
   async function discardDraft() {
