@@ -8,6 +8,7 @@ import {
   startDataLayer,
 } from "../support/dataLayer";
 import { createFakeServices } from "../support/fakeServices";
+import { rejectWrites } from "../support/storageFaults";
 
 async function acceptUpload({ name }) {
   return { status: 201, body: JSON.stringify({ mediaKey: `key-${name}` }) };
@@ -46,6 +47,17 @@ test("the media key is merged into the body", async () => {
 
 test("the file is removed once the attach is confirmed", async () => {
   const { files } = await enqueueFiles(["a.jpg"]);
+  expect(files.remove).toHaveBeenCalledWith({ name: "a.jpg" });
+});
+
+test("the file of a confirmed attach is removed even if the cache cannot be stored", async () => {
+  const response = createDeferred();
+  const { files, services } = await enqueueFiles(["a.jpg"], {
+    attachResult: response.promise,
+  });
+  rejectWrites(services.storage);
+  response.resolve({});
+  await advanceTime();
   expect(files.remove).toHaveBeenCalledWith({ name: "a.jpg" });
 });
 

@@ -89,6 +89,8 @@ export function createOutbox({
     refetchedEntries.forEach(({ id }) => entries.removeFromMemory(id));
     // A restart needs the stored entries until the stored cache reflects them too.
     saveQueryCache()
+      // On a full disk they are removed anyway, because that frees their files.
+      .catch(reportError)
       .then(() => Promise.all(refetchedEntries.map(removeEntryAndFile)))
       .catch(reportError);
   }
