@@ -58,6 +58,19 @@ describe("a stored file", () => {
   });
 });
 
+test("a storage key without a value is skipped at launch", async () => {
+  onlineManager.setOnline(false);
+  const { outbox, services, restart } = await startDataLayer();
+  const write = buildWrite("POST", "a");
+  await outbox.enqueue(write);
+  const keys = await services.storage.getAllKeys();
+  services.storage.getAllKeys = async () => [
+    ...keys,
+    `outbox:${ME.id}:removed`,
+  ];
+  expect((await restart()).listEntries()).toMatchObject([write]);
+});
+
 describe("a former couple's draft", () => {
   const PURGED = { ...ME, coupleId: null, couple: null };
   const RESTORABLE = { ...PURGED, formerCouples: [{ id: ME.coupleId }] };

@@ -19,7 +19,9 @@ export function createStorageNamespace(storage, prefix) {
   return {
     async readAll() {
       const storageKeys = await listStorageKeys();
-      return Object.fromEntries(await Promise.all(storageKeys.map(readEntry)));
+      const entries = await Promise.all(storageKeys.map(readEntry));
+      // On iOS, an interrupted removal leaves its key listed without a value.
+      return Object.fromEntries(entries.filter(([, value]) => value !== null));
     },
     write: (key, value) =>
       storage
