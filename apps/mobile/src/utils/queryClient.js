@@ -38,7 +38,9 @@ export function refetchResources(
 }
 
 function isRefetched({ state }) {
-  return !state.isInvalidated || isRefusal(state.error);
+  // A query that was created after the change is not invalidated, but may not have loaded.
+  const isCurrent = state.data !== undefined && !state.isInvalidated;
+  return isCurrent || isRefusal(state.error);
 }
 
 /** True once the cache reflects a change for which `refetchResources(resources)` was called. */

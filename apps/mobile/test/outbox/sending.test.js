@@ -186,6 +186,16 @@ describe("a sent write stays overlaid", () => {
     expect(phone.listEntries()).toEqual([]);
   });
 
+  test("when another list of its resource is opened offline", async () => {
+    const phone = await startDataLayer({ routes: { "PATCH /notes/a": {} } });
+    phone.queryClient.setQueryData(["notes", "2027-01"], { done: false });
+    await phone.outbox.submit(buildWrite("PATCH", "a"));
+    onlineManager.setOnline(false);
+    phone.mountQuery("notes");
+    await advanceTime();
+    expect(phone.listEntries()).toMatchObject([{ status: "sent" }]);
+  });
+
   test("across a restart while the refetch fails", async () => {
     const phone = await startDataLayer({
       routes: { "GET /notes": NO_RESPONSE, "PATCH /notes/a": {} },
