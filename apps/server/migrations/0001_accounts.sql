@@ -21,6 +21,8 @@ CREATE TABLE couples (
   wrapped_key sealed NOT NULL,
   paired_on date NOT NULL,
   unpaired_at timestamptz,
+  -- Incremented whenever the row is locked for a write, which invalidates cached reads.
+  revision bigint NOT NULL DEFAULT 0,
   premium boolean NOT NULL DEFAULT false,
   premium_until timestamptz,
   meet_at timestamptz,

@@ -16,9 +16,9 @@ const writeHeadersSchema = yup.object({
  */
 export async function lockCouple(tx, viewer) {
   const row = await tx.queryRow(sql`
-    SELECT ${COUPLE_COLUMNS} FROM couples
+    UPDATE couples SET revision = revision + 1
     WHERE id = ${viewer.couple.id} AND unpaired_at IS NULL
-    FOR NO KEY UPDATE`);
+    RETURNING ${COUPLE_COLUMNS}`);
   if (!row) throw createUnpairedError();
   return { ...viewer, couple: buildCouple(row, viewer.now) };
 }

@@ -13,7 +13,7 @@ export const COUPLE_COLUMNS = sql`
   couples.id AS couple_id, couples.wrapped_key, couples.paired_on, couples.premium,
   couples.premium_until, couples.premium_buyer_id, couples.meet_at, couples.rollover_at,
   couples.current_day, couples.streak, couples.best_streak, couples.unlocked_day_count,
-  couples.harmony`;
+  couples.harmony, couples.revision`;
 
 /** Builds `viewer.couple` from a row with COUPLE_COLUMNS. */
 export function buildCouple(row, now) {
@@ -30,6 +30,7 @@ export function buildCouple(row, now) {
     bestStreak: row.bestStreak,
     unlockedDayCount: row.unlockedDayCount,
     harmony: row.harmony,
+    revision: row.revision,
   };
 }
 
