@@ -16,7 +16,6 @@ import {
 import { createTrip } from "@twomorrow/test/trips";
 
 const UPLOAD_TIMEOUT_MS = 60_000;
-const LONG_PRESS_MS = 600;
 
 async function getNewestMemory(user) {
   return (await user.get("/memories")).memories[0];
@@ -24,8 +23,13 @@ async function getNewestMemory(user) {
 
 async function dragTile(page, source, target) {
   await source.hover();
+  // The long press ends in a haptic, which the stand-in logs.
+  const dragStart = page.waitForEvent(
+    "console",
+    (message) => message.text() === "[haptics] selection",
+  );
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
+  await dragStart;
   const { x, y, width } = await target.boundingBox();
   await page.mouse.move(x + width / 2, y + width / 2, { steps: 5 });
   await page.mouse.up();

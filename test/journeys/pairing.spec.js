@@ -27,14 +27,19 @@ test("acceptance 2: entering the code within 48 hours lands both on the same que
     .getByRole("heading", { name: "Your code is" })
     .innerText();
   server.clock.advanceBy(47 * HOUR_MS);
-  const todayResponse = samPage.waitForResponse(`${server.url}/today`);
+  // A socket event can cancel the first request, which then has no body.
+  const todayRequest = samPage.waitForEvent(
+    "requestfinished",
+    (request) => request.url() === `${server.url}/today`,
+  );
 
   await samPage.getByRole("tab", { name: "Enter theirs" }).click();
   await samPage.getByLabel("Your partner’s code").fill(code.toLowerCase());
   await pressButton(samPage, "Pair up");
 
   await expect(alexPage.getByText("You and Sam are paired")).toBeVisible();
-  const { question } = await (await todayResponse).json();
+  const todayResponse = await (await todayRequest).response();
+  const { question } = await todayResponse.json();
   for (const page of [alexPage, samPage]) {
     await expect(page.getByRole("dialog")).toBeHidden();
     await expect(getTodayTab(page)).toBeVisible();
