@@ -43,6 +43,8 @@ export function getLaunchOptions() {
       // A generated tone and picture stand in for the microphone and camera.
       "--use-fake-device-for-media-stream",
       "--autoplay-policy=no-user-gesture-required",
+      // canvas.toBlob waits up to 6.7 s for idle time, which a headless page may never get.
+      "--enable-blink-features=NoIdleEncodingForWebTests",
     ],
   };
 }
