@@ -1,17 +1,15 @@
 import { Hono } from "hono";
 import { except } from "hono/combine";
-import { routePath } from "hono/route";
 import { RESOURCE_ROUTES } from "#api/routes";
 import { ApiError, createNotFoundError } from "#utils/errors";
-import { parseJsonBody } from "#utils/request";
+import { getRouteLabel, parseJsonBody } from "#utils/request";
 
 const NON_JSON_PATHS = ["/auth/token", "/events/import", "/media", "/media/*"];
 
 function handleError(error, c) {
   if (error instanceof ApiError) return c.json(error, error.status);
 
-  // The route pattern stands in for the URL, whose query can hold a search.
-  const route = `${c.req.method} ${routePath(c)}`;
+  const route = getRouteLabel(c);
   c.var.services.logger.error({ err: error, route }, "request failed");
   const message = "Something went wrong on our side. Please try again.";
   return c.json(new ApiError(500, "server_error", message), 500);

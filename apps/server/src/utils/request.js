@@ -1,4 +1,5 @@
 import { isUuid, parseJson } from "@twomorrow/rules";
+import { routePath } from "hono/route";
 import readRawBody from "raw-body";
 import { ValidationError } from "yup";
 import { ApiError, createInputError, createNotFoundError } from "#utils/errors";
@@ -103,4 +104,9 @@ export function readClientAddress(c) {
   const addresses = [...forwardedFor, c.env.incoming.socket.remoteAddress];
   const index = addresses.length - 1 - c.var.services.trustedProxyCount;
   return String(addresses[Math.max(0, index)]).trim();
+}
+
+/** Names the request in a log. The route pattern replaces the URL, whose query can hold a search. */
+export function getRouteLabel(c) {
+  return `${c.req.method} ${routePath(c)}`;
 }

@@ -1,11 +1,11 @@
-import { routePath } from "hono/route";
+import { getRouteLabel } from "#utils/request";
 
 /**
  * A response body that reads the async iterable `chunks` as fast as the client does. The status
  * is already sent when `chunks` throws, so only a broken connection tells the client of it.
  */
 export function createResponseStream(c, chunks) {
-  const route = `${c.req.method} ${routePath(c)}`;
+  const route = getRouteLabel(c);
 
   async function* forwardChunks() {
     try {
